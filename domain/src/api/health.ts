@@ -1,0 +1,12 @@
+import { z } from 'zod'
+import type { Endpoint } from './endpoint'
+
+export const healthApi = {
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server can reach its database',
+    isPublic: true,
+    reply: z.object({ status: z.literal('ok') }),
+  },
+} as const satisfies Record<string, Endpoint>

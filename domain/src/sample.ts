@@ -1,0 +1,2 @@
+/** The `source` of every made-up figure. The app shows it as a label wherever one appears. */
+export const SAMPLE_SOURCE = 'Sample data'

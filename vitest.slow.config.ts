@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config'
+import quick from './vitest.config'
+
+export default defineConfig({
+  test: {
+    ...quick.test,
+    include: ['{backend,e2e}/**/*.slow.test.ts'],
+    exclude: [],
+    testTimeout: 600_000,
+    hookTimeout: 600_000,
+  },
+})
