@@ -1,0 +1,19 @@
+#!/usr/bin/env node
+import { program } from 'commander'
+import { description, version } from '../../../package.json'
+import { OperatorError } from '../core/errors'
+
+// Each command loads only when it runs, so that help and the small commands start quickly.
+program.name('set-tracker').description(description).version(version)
+
+program
+  .command('serve')
+  .description('run the API, the web app and the daily jobs')
+  .action(async () => (await import('./serve')).serve())
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error
+  program.error(`set-tracker: ${error.message}`)
+}

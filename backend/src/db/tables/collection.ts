@@ -1,0 +1,29 @@
+import type { ItemCondition } from '@set-tracker/domain'
+
+export interface OwnedItemRow {
+  id: string
+  user_id: string
+  set_number: string
+  condition: ItemCondition
+  quantity: number
+  purchase_price_minor: number | null
+  currency: string
+  purchase_date: string | null
+  notes: string
+  created_at: string
+  updated_at: string
+  /** A deleted item keeps its row, so that an earlier edit cannot bring it back. */
+  deleted_at: string | null
+}
+
+export interface InventoryProgressRow {
+  owned_item_id: string
+  part_id: string
+  color: string
+  found_qty: number
+}
+
+export interface CollectionTables {
+  owned_items: OwnedItemRow
+  inventory_progress: InventoryProgressRow
+}

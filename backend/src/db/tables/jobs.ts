@@ -1,0 +1,10 @@
+export interface JobRunRow {
+  job: string
+  slot: string
+  leased_until: string
+  finished_at: string | null
+}
+
+export interface JobsTables {
+  job_runs: JobRunRow
+}

@@ -1,0 +1,38 @@
+import compress from '@fastify/compress'
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import { validatorCompiler } from 'fastify-type-provider-zod'
+import type { Context } from '../services/context'
+import { routers } from '.'
+import { requireSignIn } from './authentication'
+import { replyWithError } from './error-replies'
+import { describeApi } from './openapi'
+import { serveWebApp } from './web-app'
+
+/** The API under `/api`, and the web build everywhere else. */
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.log
+  const app: FastifyInstance = Fastify({
+    loggerInstance,
+    frameworkErrors: replyWithError,
+  })
+  app.setValidatorCompiler(validatorCompiler)
+  // Replies are typed by their schemas, and the tests check them, so they are not parsed again.
+  app.setSerializerCompiler(() => JSON.stringify)
+  app.setErrorHandler(replyWithError)
+
+  await app.register(
+    async (api) => {
+      await api.register(compress, {
+        encodings: ['gzip'],
+        threshold: 4096,
+        globalDecompression: false,
+      })
+      requireSignIn(api, context)
+      await describeApi(api)
+      for (const router of routers) await api.register(async (scope) => router(scope, context))
+    },
+    { prefix: '/api' },
+  )
+  await app.register(serveWebApp)
+  return app
+}
