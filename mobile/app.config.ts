@@ -1,0 +1,42 @@
+import type { ExpoConfig } from 'expo/config'
+
+const PAGE_COLOR = '#000000'
+const APP_ID = process.env.APP_ID ?? 'app.settracker'
+
+const config: ExpoConfig = {
+  name: 'Set Tracker',
+  slug: 'set-tracker',
+  scheme: 'settracker',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE_COLOR,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // The device's store holds the session token.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Set Tracker uses the camera to read the barcode on a box.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+  ],
+  extra: { apiUrl: process.env.API_URL },
+}
+
+export default config

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#000000" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        background: #000000;
+        color-scheme: dark;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      :focus-visible {
+        outline: 2px solid #0ea5e9;
+        outline-offset: -1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Set Tracker needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

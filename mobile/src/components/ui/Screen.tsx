@@ -1,0 +1,77 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import type { ReactNode } from 'react'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { goBack } from '@/services/navigation'
+import { colors, size, space } from '@/theme'
+import { IconButton } from './IconButton'
+import { Row } from './layout'
+import { Text } from './Text'
+
+interface Props {
+  title?: string
+  /** For screens above the tabs: a back button, and room for the home bar. */
+  back?: boolean
+  actions?: ReactNode
+  /** Stays in view above the keyboard. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** A screen's frame. Its child is a `ScreenScroll`, or a list with `screenContent` padding. */
+export function Screen({ title, back, actions, footer, children }: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View
+        role="main"
+        style={[styles.screen, { paddingTop: top, paddingBottom: back ? bottom : 0 }]}
+      >
+        <Row gap="xs" style={[styles.header, !back && styles.tabHeader]}>
+          {back && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
+          <View style={styles.fill}>
+            {title !== undefined && (
+              <Text role="heading" variant={back ? 'subheading' : 'title'} numberOfLines={1}>
+                {title}
+              </Text>
+            )}
+          </View>
+          {actions}
+        </Row>
+        <View style={styles.fill}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+export const screenContent = {
+  paddingHorizontal: space.md,
+  paddingTop: space.sm,
+  paddingBottom: space.lg,
+}
+
+export function ScreenScroll(props: ScrollViewProps): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrolled}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { minHeight: size.button + space.xs, paddingHorizontal: space.sm },
+  tabHeader: { paddingLeft: space.md, paddingTop: space.sm },
+  fill: { flex: 1 },
+  scrolled: { ...screenContent, flexGrow: 1, gap: space.md },
+  footer: { gap: space.sm, padding: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+})

@@ -1,0 +1,68 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Toaster } from 'sonner-native'
+import { startPricingClock } from '@/hooks/usePricingContext'
+import { queryClient } from '@/services/query-client'
+import { useSessionStore } from '@/stores/session'
+import { colors, fontFiles, size, textStyles } from '@/theme'
+
+void SplashScreen.preventAutoHideAsync()
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page, primary: colors.accent },
+}
+
+export function AppRoot(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontFiles)
+  const { onFinishHydration, hasHydrated } = useSessionStore.persist
+  const isSessionRead = useSyncExternalStore(onFinishHydration, hasHydrated)
+  const isSignedIn = useSessionStore((session) => session.token !== null)
+  const isReady = (areFontsLoaded || fontError !== null) && isSessionRead
+
+  useEffect(() => startPricingClock(), [])
+  useEffect(() => {
+    if (isReady) SplashScreen.hide()
+  }, [isReady])
+  if (!isReady) return null
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar style="light" />
+      <View style={styles.column}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={navigationTheme}>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={isSignedIn}>
+                <Stack.Screen name="(signed-in)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="sign-in" />
+              </Stack.Protected>
+            </Stack>
+          </ThemeProvider>
+        </QueryClientProvider>
+        <Toaster
+          theme="dark"
+          toastOptions={{
+            style: styles.toast,
+            titleStyle: textStyles.name,
+            descriptionStyle: textStyles.detail,
+          }}
+        />
+      </View>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+  toast: { backgroundColor: colors.inset, borderWidth: 1, borderColor: colors.outline },
+})

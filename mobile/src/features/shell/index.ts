@@ -1,0 +1,3 @@
+export { AppRoot } from './components/AppRoot'
+export { MainTabs } from './components/MainTabs'
+export { SignedInStack } from './components/SignedInStack'

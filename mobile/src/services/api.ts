@@ -1,0 +1,22 @@
+import Constants from 'expo-constants'
+import { useSessionStore } from '@/stores/session'
+import { type CallApi, createApiClient } from './api-client'
+import { ApiError } from './api-error'
+
+// The web build is served by the API's own server.
+const baseUrl = (Constants.expoConfig?.extra?.apiUrl as string | undefined) ?? '/api'
+
+const currentToken = (): string | null => useSessionStore.getState().token
+const client = createApiClient(baseUrl, currentToken)
+
+/** Calls the backend as the signed-in user. A refused token returns them to sign-in. */
+export const callApi: CallApi = async (endpoint, input, options) => {
+  const token = currentToken()
+  try {
+    return await client(endpoint, input, options)
+  } catch (error) {
+    const isRefused = error instanceof ApiError && error.status === 401 && !endpoint.isPublic
+    if (isRefused && token === currentToken()) useSessionStore.setState({ token: null })
+    throw error
+  }
+}
