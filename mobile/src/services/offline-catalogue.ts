@@ -1,0 +1,78 @@
+import {
+  DAY_MS,
+  type IndexedSet,
+  MINUTE_MS,
+  offlineIndexApi,
+  type SetSummary,
+} from '@set-tracker/domain'
+import { queryOptions } from '@tanstack/react-query'
+import { callApi } from './api'
+import { queryClient } from './query-client'
+
+const MAX_SEARCH_RESULTS = 50
+
+export const offlineIndexQuery = queryOptions({
+  queryKey: ['offline-index'],
+  queryFn: () => callApi(offlineIndexApi.getOfflineIndex, {}, { timeoutMs: MINUTE_MS }),
+  staleTime: DAY_MS,
+  gcTime: Infinity,
+  structuralSharing: false,
+  meta: { persist: true },
+})
+
+type CachedSet = SetSummary & Partial<Pick<IndexedSet, 'barcodes'>>
+
+/** The sets anywhere in a reply: a detail, a page of results, owned items or watches. */
+function setsIn(data: unknown): CachedSet[] {
+  if (typeof data !== 'object' || data === null) return []
+  if ('setNumber' in data && 'retailPrices' in data) return [data as CachedSet]
+  return Object.values(data).flatMap(setsIn)
+}
+
+/** Every set on this device, by number. The newest reply has the last word. */
+function cachedSets(): Map<string, CachedSet> {
+  const replies = queryClient
+    .getQueryCache()
+    .getAll()
+    .map((query) => query.state)
+    .sort((left, right) => left.dataUpdatedAt - right.dataUpdatedAt)
+  const sets = new Map<string, CachedSet>()
+  for (const set of replies.flatMap((reply) => setsIn(reply.data))) {
+    const barcodes = set.barcodes ?? sets.get(set.setNumber)?.barcodes
+    sets.set(set.setNumber, { ...set, barcodes })
+  }
+  return sets
+}
+
+export function findCachedSet(setNumber: string): SetSummary | undefined {
+  return cachedSets().get(setNumber)
+}
+
+export function findCachedSetsByBarcode(ean13: string): SetSummary[] {
+  return [...cachedSets().values()].filter((set) =>
+    set.barcodes?.some((code) => code.padStart(13, '0') === ean13),
+  )
+}
+
+function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f#'’]/g, '')
+    .toLowerCase()
+    .trim()
+}
+
+/** Sets whose number, name or theme hold every word: exact numbers first, then the newest. */
+export function searchCachedSets(q: string): SetSummary[] {
+  const search = fold(q)
+  const words = search.split(/\s+/)
+  const isExact = (set: SetSummary): number =>
+    Number(`${fold(set.setNumber)}-`.startsWith(`${search}-`))
+  return [...cachedSets().values()]
+    .filter((set) => {
+      const text = fold(`${set.setNumber} ${set.name} ${set.theme ?? ''}`)
+      return words.every((word) => text.includes(word))
+    })
+    .sort((left, right) => isExact(right) - isExact(left) || (right.year ?? 0) - (left.year ?? 0))
+    .slice(0, MAX_SEARCH_RESULTS)
+}
