@@ -11,6 +11,12 @@ program
   .description('run the API, the web app and the daily jobs')
   .action(async () => (await import('./serve')).serve())
 
+program
+  .command('backup')
+  .description('copy the embedded database, safely while the server runs')
+  .argument('<file>', 'the new file to write')
+  .action(async (file: string) => (await import('./backup')).backup(file))
+
 try {
   await program.parseAsync()
 } catch (error) {

@@ -1,12 +1,13 @@
 import { readSettings } from '../core/settings'
 import { buildApp } from '../routers/app'
 import { openContext } from '../services/context'
+import { listen } from './listen'
 
 export async function serve(): Promise<void> {
   const context = await openContext(readSettings())
   const app = await buildApp(context)
   const { host, port } = context.settings
-  const address = await app.listen({ host, port })
+  const address = await listen(app, host, port)
   console.log(`Set Tracker is running at ${address}`)
 
   const shutDown = async (): Promise<void> => {

@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { Kysely } from 'kysely'
+import { OperatorError, reasonOf } from '../core/errors'
 import type { Settings } from '../core/settings'
 import { migrate } from './migrate'
 import { postgresDialect } from './postgres-dialect'
@@ -18,9 +19,18 @@ export function sqliteFile(dataDir: string): string {
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): Promise<Database> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 })
-  const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile(dataDir))
-  const db = new Kysely<Tables>({ dialect })
-  await migrate(db, databaseUrl ? 'postgres' : 'sqlite')
-  return db
+  let db: Database | undefined
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 })
+    const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile(dataDir))
+    db = new Kysely<Tables>({ dialect })
+    await migrate(db, databaseUrl ? 'postgres' : 'sqlite')
+    return db
+  } catch (error) {
+    await db?.destroy()
+    if (error instanceof OperatorError) throw error
+    // DATABASE_URL may hold a password, so it is named and not shown.
+    const place = databaseUrl ? 'at DATABASE_URL' : sqliteFile(dataDir)
+    throw new OperatorError(`Cannot open the database ${place}: ${reasonOf(error)}.`)
+  }
 }

@@ -21,3 +21,19 @@ export async function findSessionUser(
     .executeTakeFirst()
   return row ? toUser(row) : null
 }
+
+export async function deleteSession(db: Database, tokenHash: string): Promise<void> {
+  await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute()
+}
+
+export async function deleteExpiredSessions(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('expires_at', '<=', now.toISOString())
+    .execute()
+}

@@ -30,3 +30,33 @@ export async function findOrCreateUser(db: Database, email: string, now: Date): 
     .executeTakeFirstOrThrow()
   return toUser(row)
 }
+
+export type UserSettings = Partial<Pick<User, 'currency' | 'pushToken' | 'notificationsEnabled'>>
+
+/** Changes only the settings given. Null when the account has been deleted. */
+export async function updateUser(
+  db: Database,
+  { id, email }: User,
+  { currency, pushToken, notificationsEnabled }: UserSettings,
+): Promise<User | null> {
+  const row = await db
+    .updateTable('users')
+    .set({
+      // Keeps the statement valid when no setting is given.
+      email,
+      currency,
+      push_token: pushToken,
+      ...(notificationsEnabled !== undefined && {
+        notifications_enabled: notificationsEnabled ? 1 : 0,
+      }),
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst()
+  return row ? toUser(row) : null
+}
+
+/** Foreign keys take every row that belongs to the user with it. */
+export async function deleteUser(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute()
+}

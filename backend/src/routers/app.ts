@@ -3,9 +3,10 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import type { Context } from '../services/context'
 import { routers } from '.'
-import { requireSignIn } from './authentication'
+import { limitEachAccount, requireSignIn } from './authentication'
 import { replyWithError } from './error-replies'
 import { describeApi } from './openapi'
+import { addSecurityHeaders } from './security-headers'
 import { serveWebApp } from './web-app'
 
 /** The API under `/api`, and the web build everywhere else. */
@@ -13,12 +14,14 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.log
   const app: FastifyInstance = Fastify({
     loggerInstance,
+    trustProxy: context.settings.trustProxy,
     frameworkErrors: replyWithError,
   })
   app.setValidatorCompiler(validatorCompiler)
   // Replies are typed by their schemas, and the tests check them, so they are not parsed again.
   app.setSerializerCompiler(() => JSON.stringify)
   app.setErrorHandler(replyWithError)
+  await addSecurityHeaders(app)
 
   await app.register(
     async (api) => {
@@ -28,6 +31,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
         globalDecompression: false,
       })
       requireSignIn(api, context)
+      await limitEachAccount(api, context)
       await describeApi(api)
       for (const router of routers) await api.register(async (scope) => router(scope, context))
     },

@@ -1,10 +1,11 @@
-import { healthApi } from '@set-tracker/domain'
-import { readRevision } from '../repositories/revisions'
+import { healthApi, SAMPLE_ACCOUNT } from '@set-tracker/domain'
+import { hasSample } from '../repositories/sample'
 import { route, type Router } from './route'
 
-export const healthRouter: Router = (api, { db }) => {
+export const healthRouter: Router = (api, { db, mailer }) => {
   route(api, healthApi.getHealth, async () => {
-    await readRevision(db, 'sets')
-    return { status: 'ok' as const }
+    // With a mail server, the sample account's code would reach nobody.
+    const offersSample = (await hasSample(db)) && !mailer
+    return { status: 'ok' as const, ...(offersSample && { sampleAccount: SAMPLE_ACCOUNT }) }
   })
 }

@@ -1,4 +1,5 @@
-import { type Logger, pino } from 'pino'
+import type { Logger } from 'pino'
+import { createLog } from '../core/log'
 import { createMailer, type Mailer } from '../core/mailer'
 import type { Settings } from '../core/settings'
 import { type Database, openDatabase } from '../db/database'
@@ -17,7 +18,7 @@ export async function openContext(settings: Settings): Promise<Context> {
   return {
     settings,
     db: await openDatabase(settings),
-    log: pino({ level: settings.logLevel }),
+    log: createLog(settings.logLevel),
     mailer: settings.mail && createMailer(settings.mail),
     now: () => new Date(),
   }

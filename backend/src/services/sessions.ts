@@ -1,14 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { randomBytes } from 'node:crypto'
 import { DAY_MS, type User } from '@set-tracker/domain'
-import { findSessionUser, insertSession } from '../repositories/sessions'
-import { findOrCreateUser } from '../repositories/users'
+import { sha256 } from '../core/sha256'
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  findSessionUser,
+  insertSession,
+} from '../repositories/sessions'
+import { findOrCreateUser, updateUser } from '../repositories/users'
 import type { Context } from './context'
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS
-
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex')
-}
 
 /** Signs in an address that has proved itself, making its account on the first time. */
 export async function startSession(
@@ -18,8 +20,9 @@ export async function startSession(
   const user = await findOrCreateUser(db, email, now())
   const token = randomBytes(32).toString('base64url')
   const expiresAt = new Date(now().getTime() + SESSION_LIFETIME_MS)
+  await deleteExpiredSessions(db, user.id, now())
   await insertSession(db, {
-    token_hash: hashToken(token),
+    token_hash: sha256(token),
     user_id: user.id,
     expires_at: expiresAt.toISOString(),
   })
@@ -27,5 +30,11 @@ export async function startSession(
 }
 
 export function userOfToken({ db, now }: Context, token: string): Promise<User | null> {
-  return findSessionUser(db, hashToken(token), now())
+  return findSessionUser(db, sha256(token), now())
+}
+
+/** The push token goes too, so that a signed-out phone gets none of the account's alerts. */
+export async function endSession({ db }: Context, user: User, token: string): Promise<void> {
+  await updateUser(db, user, { pushToken: null })
+  await deleteSession(db, sha256(token))
 }

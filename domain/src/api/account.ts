@@ -3,6 +3,7 @@ import { currencySchema, textSchema } from './common'
 import type { Endpoint } from './endpoint'
 
 export const SIGN_IN_CODE_LENGTH = 6
+export const SIGN_IN_CODE_MINUTES = 10
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as you@example.com.'
 

@@ -7,6 +7,10 @@ export const healthApi = {
     path: '/health',
     summary: 'Whether the server can reach its database',
     isPublic: true,
-    reply: z.object({ status: z.literal('ok') }),
+    reply: z.object({
+      status: z.literal('ok'),
+      /** The address to sign in with, while the server holds sample data. */
+      sampleAccount: z.string().optional(),
+    }),
   },
 } as const satisfies Record<string, Endpoint>

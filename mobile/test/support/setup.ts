@@ -18,3 +18,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
   }
 })
+
+// A dropdown opens only once it has been measured.
+require('react-native').View.prototype.measureInWindow = (report) => report(0, 100, 390, 48)

@@ -21,6 +21,13 @@ export const createAccounts: Migration = async (db) => {
     .execute()
 
   await db.schema
+    .createTable('sign_in_limits')
+    .addColumn('subject_hash', 'text', primaryKey)
+    .addColumn('attempts', 'integer', required)
+    .addColumn('resets_at', 'text', required)
+    .execute()
+
+  await db.schema
     .createTable('sessions')
     .addColumn('token_hash', 'text', primaryKey)
     .addColumn('user_id', 'text', belongsTo('users.id'))

@@ -16,6 +16,13 @@ export interface SignInCodeRow {
   expires_at: string
 }
 
+export interface SignInLimitRow {
+  /** Of an e-mail address or a client's address. */
+  subject_hash: string
+  attempts: number
+  resets_at: string
+}
+
 export interface SessionRow {
   token_hash: string
   user_id: string
@@ -25,5 +32,6 @@ export interface SessionRow {
 export interface AccountsTables {
   users: UserRow
   sign_in_codes: SignInCodeRow
+  sign_in_limits: SignInLimitRow
   sessions: SessionRow
 }

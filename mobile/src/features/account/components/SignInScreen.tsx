@@ -1,10 +1,58 @@
-import type { ReactNode } from 'react'
-import { Screen, Skeleton } from '@/components/ui'
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Column, Screen, ScreenScroll, Text } from '@/components/ui'
+import { useSessionStore } from '@/stores/session'
+import { colors, radius, space } from '@/theme'
+import type { SentCode } from '../hooks/useSignIn'
+import { CodeStep } from './CodeStep'
+import { EmailStep } from './EmailStep'
 
 export function SignInScreen(): ReactNode {
+  const lastEmail = useSessionStore((session) => session.user?.email)
+  const [email, setEmail] = useState(lastEmail ?? '')
+  const [sent, setSent] = useState<SentCode | null>(null)
+
+  function showCodeStep(code: SentCode): void {
+    setEmail(code.email)
+    setSent(code)
+  }
+
   return (
-    <Screen title="SignIn">
-      <Skeleton />
+    <Screen>
+      <ScreenScroll>
+        <Column gap="sm" style={styles.welcome}>
+          <View style={styles.mark}>
+            <ScanBarcode size={32} color={colors.accent} />
+          </View>
+          <Text role="heading" variant="title">
+            Set Tracker
+          </Text>
+          <Text color="secondary">
+            {lastEmail
+              ? 'Your session has ended. Sign in again to carry on where you left off.'
+              : 'Scan a box, see what it is worth, and follow the value of your collection.'}
+          </Text>
+        </Column>
+        {sent ? (
+          <CodeStep sent={sent} onChangeAddress={() => setSent(null)} />
+        ) : (
+          <EmailStep initialEmail={email} onSent={showCodeStep} />
+        )}
+      </ScreenScroll>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  welcome: { marginBottom: space.md },
+  mark: {
+    alignSelf: 'flex-start',
+    padding: space.md,
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.accentOutline,
+    backgroundColor: colors.accentTint,
+  },
+})

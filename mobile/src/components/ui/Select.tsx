@@ -1,0 +1,129 @@
+import Check from 'lucide-react-native/icons/check'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import { type ReactNode, useMemo, useRef } from 'react'
+import { Platform, type Role, StyleSheet, View } from 'react-native'
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
+import { colors, radius, size, space } from '@/theme'
+import type { Choice, ChoiceProps } from './Chips'
+import { inputBox } from './Field'
+import { Row } from './layout'
+import { Text } from './Text'
+import { Input } from './TextField'
+import { Touchable } from './Touchable'
+
+const LONGEST_WITHOUT_SEARCH = 12
+// Only the web has a role for a list of options.
+const LIST_ROLE = (Platform.OS === 'web' ? 'listbox' : 'list') as Role
+
+interface Props extends ChoiceProps<string> {
+  /** A pill for a row of filters, in place of a form's full-width box. */
+  compact?: boolean
+  /** Shown before the chosen label, as in "Sort: Value". */
+  prefix?: string
+}
+
+function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactNode {
+  return (
+    <Row accessible role="option" aria-selected={isChosen} style={styles.option}>
+      <Text color={isChosen ? 'accent' : 'body'} style={styles.text}>
+        {label}
+      </Text>
+      {isChosen && <Check size={18} color={colors.accent} />}
+    </Row>
+  )
+}
+
+/** One choice from a list. The library's own parts have no roles, so ours replace them. */
+export function Select({ label, choices, value, onChange, compact, prefix }: Props): ReactNode {
+  const dropdown = useRef<IDropdownRef>(null)
+  // The library writes to its items.
+  const items = useMemo(() => choices.map((choice) => ({ ...choice })), [choices])
+  const chosen = choices.find((choice) => choice.value === value)?.label ?? value
+  const hasSearch = choices.length > LONGEST_WITHOUT_SEARCH
+
+  const renderTrigger = (isOpen?: boolean): ReactNode => (
+    <Touchable
+      role="combobox"
+      aria-label={label}
+      aria-expanded={isOpen}
+      accessibilityValue={{ text: chosen }}
+      style={[styles.trigger, compact ? styles.pill : inputBox]}
+      onPress={() => dropdown.current?.open()}
+    >
+      <Text
+        variant={compact ? 'control' : 'body'}
+        color={compact ? 'body' : 'heading'}
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {prefix ? `${prefix.trim()} ${chosen}` : chosen}
+      </Text>
+      <ChevronDown size={16} color={colors.secondary} />
+    </Touchable>
+  )
+
+  return (
+    <Dropdown
+      ref={dropdown}
+      mode="modal"
+      dropdownPosition="bottom"
+      data={items}
+      labelField="label"
+      valueField="value"
+      value={value}
+      onChange={(choice: Choice<string>) => onChange(choice.value)}
+      autoScroll={false}
+      search={hasSearch}
+      activeColor={colors.accentTint}
+      backgroundColor={colors.scrim}
+      style={compact && styles.shrinks}
+      containerStyle={[styles.list, hasSearch && styles.aboveKeyboard]}
+      flatListProps={{ role: LIST_ROLE, accessibilityLabel: `${label} options` }}
+      selectedTextProps={{ style: styles.hidden }}
+      renderLeftIcon={renderTrigger}
+      renderRightIcon={() => null}
+      renderItem={renderOption}
+      renderInputSearch={(search) => (
+        <View style={styles.search}>
+          <Input
+            label="Search the list"
+            placeholder="Search"
+            autoCorrect={false}
+            onChangeText={search}
+          />
+        </View>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  trigger: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  pill: {
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  shrinks: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  hidden: { display: 'none' },
+  list: {
+    width: 300,
+    maxHeight: '70%',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  aboveKeyboard: { maxHeight: '50%', marginTop: 2 * space.xl, marginBottom: 'auto' },
+  option: { minHeight: size.input, paddingHorizontal: space.md, paddingVertical: space.xs },
+  search: { padding: space.sm },
+})

@@ -1,0 +1,30 @@
+import { accountApi, type EndpointReply, healthApi } from '@set-tracker/domain'
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query'
+import { callApi } from '@/services/api'
+import { useSessionStore } from '@/stores/session'
+
+export type SentCode = EndpointReply<typeof accountApi.requestCode> & { email: string }
+
+export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
+  return useMutation({
+    mutationFn: async (email) => ({
+      email,
+      ...(await callApi(accountApi.requestCode, { body: { email } })),
+    }),
+  })
+}
+
+export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: async (code) => {
+      const session = await callApi(accountApi.verifyCode, { body: { email, code } })
+      useSessionStore.setState(session)
+    },
+  })
+}
+
+/** The address that holds the sample collection, on a server with sample data. */
+export function useSampleAccount(): string | undefined {
+  const health = useQuery({ queryKey: ['health'], queryFn: () => callApi(healthApi.getHealth, {}) })
+  return health.data?.sampleAccount
+}
