@@ -22,6 +22,14 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-router',
+    './plugins/with-storage-size',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Set Tracker reads the barcode in a picture that you choose.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR },

@@ -1,5 +1,24 @@
 import { accountRouter } from './account'
+import { decodeRouter } from './decode'
 import { healthRouter } from './health'
+import { ownedItemsRouter } from './owned-items'
+import { minifigsRouter } from './minifigs'
+import { offlineIndexRouter } from './offline-index'
+import { portfolioRouter } from './portfolio'
+import { newsRouter } from './news'
 import type { Router } from './route'
+import { watchesRouter } from './watches'
+import { setsRouter } from './sets'
 
-export const routers: Router[] = [accountRouter, healthRouter]
+export const routers: Router[] = [
+  decodeRouter,
+  portfolioRouter,
+  offlineIndexRouter,
+  ownedItemsRouter,
+  accountRouter,
+  healthRouter,
+  newsRouter,
+  watchesRouter,
+  minifigsRouter,
+  setsRouter,
+]

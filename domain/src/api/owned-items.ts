@@ -50,6 +50,17 @@ export const totalSchema = z.object({
 /** How long ago the edit was made, so that "last write" needs no trust in a device's clock. */
 export const editAgeSchema = z.coerce.number<number>().min(0).optional()
 
+/**
+ * A device that names itself and numbers its edits has them applied in that order whatever the
+ * network's delays, and gets a 409 for an edit that lost to a later one from elsewhere.
+ */
+export const editStampSchema = z.object({
+  editAgeMs: editAgeSchema,
+  deviceId: z.uuid().optional(),
+  sequence: z.coerce.number<number>().int().min(0).optional(),
+})
+export type EditStamp = z.infer<typeof editStampSchema>
+
 const itemParamsSchema = z.object({ id: z.string() })
 
 export const ownedItemsApi = {
@@ -65,7 +76,7 @@ export const ownedItemsApi = {
     summary: 'Add an item; repeating an id adds nothing',
     body: ownedItemFieldsSchema
       .partial({ purchasePrice: true, currency: true, purchaseDate: true, notes: true })
-      .extend({ id: z.uuid('The id must be a uuid.').optional(), editAgeMs: editAgeSchema }),
+      .extend({ id: z.uuid('The id must be a uuid.').optional(), ...editStampSchema.shape }),
     reply: ownedItemSchema,
   },
   updateOwnedItem: {
@@ -73,7 +84,7 @@ export const ownedItemsApi = {
     path: '/owned-items/:id',
     summary: 'Change the fields named, unless a later write stands',
     params: itemParamsSchema,
-    body: ownedItemFieldsSchema.partial().extend({ editAgeMs: editAgeSchema }),
+    body: ownedItemFieldsSchema.partial().extend(editStampSchema.shape),
     reply: ownedItemSchema,
   },
   deleteOwnedItem: {
@@ -81,6 +92,6 @@ export const ownedItemsApi = {
     path: '/owned-items/:id',
     summary: 'Delete an item, unless a later write stands',
     params: itemParamsSchema,
-    query: z.object({ editAgeMs: editAgeSchema }),
+    query: editStampSchema,
   },
 } as const satisfies Record<string, Endpoint>

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants'
 import { useSessionStore } from '@/stores/session'
+import { useSyncStore } from '@/stores/sync'
 import { type CallApi, createApiClient } from './api-client'
-import { ApiError } from './api-error'
+import { ApiError, isUnreachable } from './api-error'
 
 // The web build is served by the API's own server.
 const baseUrl = (Constants.expoConfig?.extra?.apiUrl as string | undefined) ?? '/api'
@@ -13,10 +14,13 @@ const client = createApiClient(baseUrl, currentToken)
 export const callApi: CallApi = async (endpoint, input, options) => {
   const token = currentToken()
   try {
-    return await client(endpoint, input, options)
+    const reply = await client(endpoint, input, options)
+    useSyncStore.setState({ isOffline: false })
+    return reply
   } catch (error) {
     const isRefused = error instanceof ApiError && error.status === 401 && !endpoint.isPublic
     if (isRefused && token === currentToken()) useSessionStore.setState({ token: null })
+    useSyncStore.setState({ isOffline: isUnreachable(error) && !endpoint.isPublic })
     throw error
   }
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { User } from '@set-tracker/domain'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
+import { SESSION_KEY } from '@/services/storage-keys'
 
 interface Session {
   token: string | null
@@ -11,7 +12,7 @@ interface Session {
 
 export const useSessionStore = create<Session>()(
   persist((): Session => ({ token: null, user: null }), {
-    name: 'session',
+    name: SESSION_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, cleanup, renderRouter } from 'expo-router/testing-library'
 import { queryClient } from '@/services/query-client'
 import { useSessionStore } from '@/stores/session'
+import { useSyncStore } from '@/stores/sync'
 import { createFakeBackend, TOKEN } from '../fake-backend'
 
 /** This test's fake backend. */
@@ -15,6 +16,7 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup()
   queryClient.clear()
+  useSyncStore.setState(useSyncStore.getInitialState())
   await AsyncStorage.clear()
 })
 

@@ -15,6 +15,8 @@ export const createCollection: Migration = async (db) => {
     .addColumn('created_at', 'text', required)
     .addColumn('updated_at', 'text', required)
     .addColumn('deleted_at', 'text')
+    .addColumn('last_device_id', 'text')
+    .addColumn('last_sequence', 'bigint')
     .execute()
   await db.schema
     .createIndex('owned_items_by_user_id')

@@ -14,6 +14,9 @@ export interface OwnedItemRow {
   updated_at: string
   /** A deleted item keeps its row, so that an earlier edit cannot bring it back. */
   deleted_at: string | null
+  /** The device that made the standing write, and that edit's number there. */
+  last_device_id: string | null
+  last_sequence: number | null
 }
 
 export interface InventoryProgressRow {

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font'
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { type ReactNode, useEffect, useSyncExternalStore } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Toaster } from 'sonner-native'
@@ -11,6 +11,8 @@ import { startPricingClock } from '@/hooks/usePricingContext'
 import { queryClient } from '@/services/query-client'
 import { useSessionStore } from '@/stores/session'
 import { colors, fontFiles, size, textStyles } from '@/theme'
+import { useDeviceData } from '../hooks/useDeviceData'
+import { OfflineFrame } from './OfflineFrame'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -21,10 +23,9 @@ const navigationTheme = {
 
 export function AppRoot(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontFiles)
-  const { onFinishHydration, hasHydrated } = useSessionStore.persist
-  const isSessionRead = useSyncExternalStore(onFinishHydration, hasHydrated)
+  const isDeviceRead = useDeviceData()
   const isSignedIn = useSessionStore((session) => session.token !== null)
-  const isReady = (areFontsLoaded || fontError !== null) && isSessionRead
+  const isReady = (areFontsLoaded || fontError !== null) && isDeviceRead
 
   useEffect(() => startPricingClock(), [])
   useEffect(() => {
@@ -38,14 +39,16 @@ export function AppRoot(): ReactNode {
       <View style={styles.column}>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Protected guard={isSignedIn}>
-                <Stack.Screen name="(signed-in)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!isSignedIn}>
-                <Stack.Screen name="sign-in" />
-              </Stack.Protected>
-            </Stack>
+            <OfflineFrame>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="(signed-in)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn}>
+                  <Stack.Screen name="sign-in" />
+                </Stack.Protected>
+              </Stack>
+            </OfflineFrame>
           </ThemeProvider>
         </QueryClientProvider>
         <Toaster

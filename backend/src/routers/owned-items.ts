@@ -1,0 +1,26 @@
+import { createHash } from 'node:crypto'
+import { ownedItemsApi } from '@set-tracker/domain'
+import {
+  addOwnedItem,
+  changeOwnedItem,
+  readCollection,
+  removeOwnedItem,
+} from '../services/owned-items'
+import { route, type Router } from './route'
+
+export const ownedItemsRouter: Router = (api, context) => {
+  route(api, ownedItemsApi.listOwnedItems, async ({ user, request, reply }) => {
+    const body = Buffer.from(JSON.stringify(await readCollection(context, user)))
+    const etag = `"${createHash('sha256').update(body).digest('base64url')}"`
+    reply.headers({ etag, 'cache-control': 'private, no-cache' })
+    if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send()
+    return reply.type('application/json; charset=utf-8').send(body)
+  })
+  route(api, ownedItemsApi.createOwnedItem, ({ user, body }) => addOwnedItem(context, user, body))
+  route(api, ownedItemsApi.updateOwnedItem, ({ user, params, body }) =>
+    changeOwnedItem(context, user, params.id, body),
+  )
+  route(api, ownedItemsApi.deleteOwnedItem, ({ user, params, query }) =>
+    removeOwnedItem(context, user, params.id, query),
+  )
+}

@@ -1,0 +1,40 @@
+import { ownedItemsApi } from '@set-tracker/domain'
+import { useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { callApi } from '@/services/api'
+import { applyEdits, type CollectionItem } from '@/services/edits'
+import { ownedItemsKey } from '@/services/saved-queries'
+import { useSessionStore } from '@/stores/session'
+import { useSyncStore } from '@/stores/sync'
+
+export type { CollectionItem }
+
+interface OwnedItemsQuery {
+  data: CollectionItem[] | undefined
+  error: Error | null
+  isRefetching: boolean
+  refetch: () => Promise<unknown>
+}
+
+/** The collection, with unsent edits applied. */
+export function useOwnedItems(): OwnedItemsQuery {
+  const {
+    data: items,
+    error,
+    isRefetching,
+    refetch,
+  } = useQuery({
+    queryKey: ownedItemsKey,
+    queryFn: async () => (await callApi(ownedItemsApi.listOwnedItems, {})).items,
+    gcTime: Infinity,
+    meta: { persist: true },
+  })
+  const edits = useSyncStore((sync) => sync.edits)
+  const userId = useSessionStore((session) => session.user?.id ?? '')
+  const data = useMemo(() => {
+    const shown = applyEdits(items ?? [], edits, userId)
+    // A collection that was never read is unknown, not empty.
+    return items || shown.length > 0 ? shown : undefined
+  }, [items, edits, userId])
+  return { data, error, isRefetching, refetch }
+}
