@@ -49,11 +49,16 @@ export const FIELDS: Field[] = [
 
 export const DIGIT_FIELDS = FIELDS.filter(({ modules }) => modules === DIGIT_MODULES)
 
+/** The 95 modules of a symbol, from the index of each digit's pattern. */
+export function joinPatterns(choices: number[]): string {
+  const bars = DIGIT_FIELDS.map(({ patterns }, index) => patterns[choices[index]!])
+  return `101${bars.slice(0, 6).join('')}01010${bars.slice(6).join('')}101`
+}
+
 /** The 95 modules of an EAN-13. */
 export function modulesOf(ean13: string): string {
   const [first = 0, ...digits] = [...ean13].map(Number)
-  const bars = DIGIT_FIELDS.map(
-    ({ patterns }, index) => patterns[digits[index]! + 10 * Number(PARITIES[first]![index] ?? 0)],
+  return joinPatterns(
+    digits.map((digit, index) => digit + 10 * Number(PARITIES[first]![index] ?? 0)),
   )
-  return `101${bars.slice(0, 6).join('')}01010${bars.slice(6).join('')}101`
 }

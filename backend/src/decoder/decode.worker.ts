@@ -1,0 +1,1 @@
+export { decodePicture as default } from './decode-picture'

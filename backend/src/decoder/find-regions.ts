@@ -1,0 +1,106 @@
+import type { GreyImage } from './grey-image'
+import { CELL_PIXELS, mapOrientations, type OrientationMap } from './orientation-map'
+
+/** A turned rectangle of parallel edges, in pixels of the pyramid's first image. */
+export interface Region {
+  x: number
+  y: number
+  /** The direction across the bars, in radians. */
+  angle: number
+  length: number
+  height: number
+}
+
+const MIN_CELLS = 12
+const MIN_LENGTH_CELLS = 7
+const MIN_ALIGNMENT = Math.cos((2 * 14 * Math.PI) / 180)
+const MIN_SHARE_OF_STRENGTH = 0.08
+const REGIONS_PER_LEVEL = 10
+
+interface Patch {
+  cells: number[]
+  angle: number
+}
+
+function growPatch(map: OrientationMap, seed: number, isTaken: Uint8Array): Patch {
+  const { columns, rows, cosine, sine, strength } = map
+  const cells = [seed]
+  let cosines = cosine[seed]!
+  let sines = sine[seed]!
+  let total = strength[seed]!
+  isTaken[seed] = 1
+  for (const cell of cells) {
+    const column = cell % columns
+    const row = (cell - column) / columns
+    const alignment = MIN_ALIGNMENT * Math.sqrt(cosines * cosines + sines * sines)
+    const weakest = (MIN_SHARE_OF_STRENGTH * total) / cells.length
+    for (let y = Math.max(0, row - 1); y <= Math.min(rows - 1, row + 1); y++) {
+      for (let x = Math.max(0, column - 1); x <= Math.min(columns - 1, column + 1); x++) {
+        const next = y * columns + x
+        if (isTaken[next] || strength[next]! < weakest) continue
+        if (cosine[next]! * cosines + sine[next]! * sines < alignment) continue
+        isTaken[next] = 1
+        cells.push(next)
+        cosines += cosine[next]!
+        sines += sine[next]!
+        total += strength[next]!
+      }
+    }
+  }
+  return { cells, angle: Math.atan2(sines, cosines) / 2 }
+}
+
+/** The middle and size of a spread of values, leaving out a share of strays at each end. */
+function extentOf(values: number[], strays: number): { middle: number; size: number } {
+  const sorted = Float32Array.from(values).sort()
+  const skipped = Math.floor(sorted.length * strays)
+  const low = sorted[skipped]!
+  const high = sorted[sorted.length - 1 - skipped]!
+  return { middle: (low + high) / 2, size: high - low + 1 }
+}
+
+function enclose({ cells, angle }: Patch, columns: number, cellSize: number): Region {
+  const cos = Math.cos(angle)
+  const sin = Math.sin(angle)
+  const project = (xShare: number, yShare: number): number[] =>
+    cells.map((cell) => (cell % columns) * xShare + Math.floor(cell / columns) * yShare)
+  const across = extentOf(project(cos, sin), 0.02)
+  const along = extentOf(project(-sin, cos), 0.04)
+  return {
+    x: (across.middle * cos - along.middle * sin + 0.6) * cellSize,
+    y: (across.middle * sin + along.middle * cos + 0.6) * cellSize,
+    angle,
+    length: across.size * cellSize,
+    height: along.size * cellSize,
+  }
+}
+
+function regionsOfLevel(image: GreyImage, level: number): Region[] {
+  const map = mapOrientations(image)
+  const { strength } = map
+  const seeds: number[] = []
+  for (let cell = 0; cell < strength.length; cell++) if (strength[cell]! > 0) seeds.push(cell)
+  seeds.sort((left, right) => strength[right]! - strength[left]!)
+
+  const isTaken = new Uint8Array(strength.length)
+  const cellSize = CELL_PIXELS * 2 ** level
+  const found: { region: Region; weight: number }[] = []
+  for (const seed of seeds) {
+    if (isTaken[seed]) continue
+    const patch = growPatch(map, seed, isTaken)
+    if (patch.cells.length < MIN_CELLS) continue
+    const region = enclose(patch, map.columns, cellSize)
+    if (region.length < MIN_LENGTH_CELLS * cellSize) continue
+    found.push({
+      region,
+      weight: patch.cells.reduce((sum, cell) => sum + Math.sqrt(strength[cell]!), 0),
+    })
+  }
+  found.sort((left, right) => right.weight - left.weight)
+  return found.slice(0, REGIONS_PER_LEVEL).map(({ region }) => region)
+}
+
+/** Patches of strong, parallel edges, at every scale. */
+export function findRegions(pyramid: GreyImage[]): Region[] {
+  return pyramid.flatMap(regionsOfLevel)
+}

@@ -1,0 +1,55 @@
+import { findRegions, type Region } from './find-regions'
+import type { GreyImage } from './grey-image'
+import { SCANLINE_REACH, takeScanline } from './scanline'
+
+/** A symbol has 60 edges. Blur merges some of them. */
+const EDGES = { least: 18, usualFrom: 40, usualTo: 70 }
+const MIN_SWING_SHARE = 0.1
+
+/** The sizes of the rises and falls that stand out from the noise. */
+function swingsOf(line: Float64Array): number[] {
+  const threshold = Math.max(3, MIN_SWING_SHARE * (Math.max(...line) - Math.min(...line)))
+  const swings: number[] = []
+  let turn = line[0]!
+  let extreme = turn
+  let direction = 1
+  for (const value of line) {
+    if ((value - extreme) * direction > 0) extreme = value
+    else if ((extreme - value) * direction > threshold) {
+      swings.push(Math.abs(extreme - turn))
+      turn = extreme
+      extreme = value
+      direction = -direction
+    }
+  }
+  return swings
+}
+
+/** High for about 30 bars that stay distinct when averaged over a thick band, as text does not. */
+function likenessToBarcode(pyramid: GreyImage[], region: Region): number {
+  const line = takeScanline(pyramid, region, { offset: 0, thickness: 0.5 })
+  const margin = Math.round((line.length * (1 - 1.1 / SCANLINE_REACH)) / 2)
+  const swings = swingsOf(line.subarray(margin, -margin))
+  if (swings.length < EDGES.least) return 0
+  const meanSwing = swings.reduce((sum, swing) => sum + swing) / swings.length
+  const countFit = Math.min(1, swings.length / EDGES.usualFrom, EDGES.usualTo / swings.length)
+  return Math.sqrt(meanSwing) * countFit ** 2 * Math.min(0.4, region.height / region.length) ** 0.3
+}
+
+function isSamePlace(first: Region, second: Region): boolean {
+  return (
+    Math.hypot(first.x - second.x, first.y - second.y) < 0.06 * first.length &&
+    Math.abs(Math.log(first.length / second.length)) < 0.12 &&
+    Math.abs(Math.sin(first.angle - second.angle)) < 0.1
+  )
+}
+
+/** The places that may hold a barcode, likeliest first. */
+export function rankRegions(pyramid: GreyImage[]): Region[] {
+  return findRegions(pyramid)
+    .map((region) => ({ region, likeness: likenessToBarcode(pyramid, region) }))
+    .filter(({ likeness }) => likeness > 0)
+    .sort((left, right) => right.likeness - left.likeness)
+    .map(({ region }) => region)
+    .filter((region, rank, all) => !all.slice(0, rank).some((other) => isSamePlace(other, region)))
+}
