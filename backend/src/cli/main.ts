@@ -17,6 +17,15 @@ program
   .argument('<file>', 'the new file to write')
   .action(async (file: string) => (await import('./backup')).backup(file))
 
+program
+  .command('import [paths...]')
+  .description('import catalogue, price and review files, or folders of them')
+  .option('--as-of <date>', 'the date (YYYY-MM-DD) of prices whose rows have none')
+  .option('--verbose', 'list every remark on the rows that were imported')
+  .action(async (paths: string[], flags: object) =>
+    (await import('./import')).runImport(paths, flags),
+  )
+
 try {
   await program.parseAsync()
 } catch (error) {

@@ -15,7 +15,27 @@ export const createCatalogue: Migration = async (db) => {
     .addColumn('exit_date', 'text')
     .addColumn('is_merchandise', 'integer', zeroByDefault)
     .addColumn('updated_at', 'text', required)
+    .addColumn('stated_status', 'text')
+    .addColumn('sourced_status', 'text')
+    .addColumn('sourced_in_stock', 'integer')
     .execute()
+
+  await db.schema
+    .createTable('set_facts')
+    .addColumn('set_number', 'text', required)
+    .addColumn('origin', 'text', required)
+    .addColumn('facts', 'text', required)
+    .addPrimaryKeyConstraint('set_facts_key', ['set_number', 'origin'])
+    .execute()
+
+  await db.schema
+    .createTable('themes')
+    .addColumn('theme_id', 'integer', primaryKey)
+    .addColumn('name', 'text', required)
+    .addColumn('parent_id', 'integer')
+    .execute()
+
+  await db.schema.createTable('last_import').addColumn('fingerprint', 'text', primaryKey).execute()
 
   await db.schema
     .createTable('set_barcodes')

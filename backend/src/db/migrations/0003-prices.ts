@@ -22,6 +22,8 @@ export const createPrices: Migration = async (db) => {
     .addColumn('price_minor', 'bigint', required)
     .addColumn('source', 'text', required)
     .addColumn('is_held', 'integer', zeroByDefault)
+    .addColumn('part_out_minor', 'bigint')
+    .addColumn('fetched_at', 'text')
     .addPrimaryKeyConstraint('price_history_key', ['set_number', 'condition', 'currency', 'date'])
     .execute()
 

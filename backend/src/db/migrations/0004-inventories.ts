@@ -1,4 +1,4 @@
-import { type Migration, primaryKey, required } from './migration'
+import { type Migration, primaryKey, required, zeroByDefault } from './migration'
 
 export const createInventories: Migration = async (db) => {
   await db.schema
@@ -39,6 +39,7 @@ export const createInventories: Migration = async (db) => {
     .addColumn('part_id', 'text', required)
     .addColumn('color_id', 'integer', required)
     .addColumn('quantity', 'integer', required)
+    .addColumn('import_stamp', 'bigint', zeroByDefault)
     .addColumn('image_url', 'text')
     .addPrimaryKeyConstraint('inventory_parts_key', ['inventory_id', 'part_id', 'color_id'])
     .execute()
@@ -48,6 +49,7 @@ export const createInventories: Migration = async (db) => {
     .addColumn('inventory_id', 'integer', required)
     .addColumn('fig_id', 'text', required)
     .addColumn('quantity', 'integer', required)
+    .addColumn('import_stamp', 'bigint', zeroByDefault)
     .addPrimaryKeyConstraint('inventory_minifigs_key', ['inventory_id', 'fig_id'])
     .execute()
   await db.schema
@@ -61,6 +63,7 @@ export const createInventories: Migration = async (db) => {
     .addColumn('inventory_id', 'integer', required)
     .addColumn('set_number', 'text', required)
     .addColumn('quantity', 'integer', required)
+    .addColumn('import_stamp', 'bigint', zeroByDefault)
     .addPrimaryKeyConstraint('inventory_sets_key', ['inventory_id', 'set_number'])
     .execute()
   await db.schema

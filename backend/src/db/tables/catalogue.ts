@@ -16,6 +16,31 @@ export interface SetRow {
   /** Gear and books, which rank last in search. */
   is_merchandise: Generated<Flag>
   updated_at: string
+  /** The status that a source gave in so many words, which the calendar does not move. */
+  stated_status: SetStatus | null
+  /** What sources and the calendar last gave. An edit by hand stands until these change. */
+  sourced_status: SetStatus | null
+  sourced_in_stock: Flag | null
+}
+
+export type FactOrigin = 'own' | 'rebrickable' | 'brickset'
+
+/** What one kind of source last said about a set. `sets` is merged from these rows. */
+export interface SetFactsRow {
+  set_number: string
+  origin: FactOrigin
+  /** JSON */
+  facts: string
+}
+
+export interface ThemeRow {
+  theme_id: number
+  name: string
+  parent_id: number | null
+}
+
+export interface LastImportRow {
+  fingerprint: string
 }
 
 export interface SetBarcodeRow {
@@ -45,6 +70,9 @@ export interface RevisionRow {
 
 export interface CatalogueTables {
   sets: SetRow
+  set_facts: SetFactsRow
+  themes: ThemeRow
+  last_import: LastImportRow
   set_barcodes: SetBarcodeRow
   retail_prices: RetailPriceRow
   reviews: ReviewRow

@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely'
+
 export interface MinifigRow {
   fig_id: string
   name: string
@@ -22,25 +24,26 @@ export interface InventoryRow {
   version: number
 }
 
-/** Spares are left out. */
-export interface InventoryPartRow {
+interface InventoryLine {
   inventory_id: number
+  quantity: number
+  /** Rises with each import, so that lines which a newer list leaves out can be dropped. */
+  import_stamp: Generated<number>
+}
+
+/** Spares are left out. */
+export interface InventoryPartRow extends InventoryLine {
   part_id: string
   color_id: number
-  quantity: number
   image_url: string | null
 }
 
-export interface InventoryMinifigRow {
-  inventory_id: number
+export interface InventoryMinifigRow extends InventoryLine {
   fig_id: string
-  quantity: number
 }
 
-export interface InventorySetRow {
-  inventory_id: number
+export interface InventorySetRow extends InventoryLine {
   set_number: string
-  quantity: number
 }
 
 export interface InventoriesTables {

@@ -22,6 +22,9 @@ export interface PriceHistoryRow {
   source: string
   /** An outlier that no later price has confirmed. */
   is_held: Generated<Flag>
+  part_out_minor: number | null
+  /** Null where only the date is known. */
+  fetched_at: string | null
 }
 
 export interface MinifigValueRow {

@@ -1,0 +1,72 @@
+import { DAY_MS, isCurrency, readBarcode } from '@set-tracker/domain'
+import { RowError } from '../table/errors'
+import type { Column } from '../table/header'
+import type { Row } from '../table/row'
+import type { FileScope } from './layout'
+
+const MAX_ID_LENGTH = 64
+
+export const UNDATED_PRICES =
+  'The prices have no date. Pass --as-of YYYY-MM-DD, or put the date in the name of the file.'
+
+export function readId(row: Row, column: Column): string {
+  const id = row.singleLine(column)?.replace(/^#\s*/, '') || row.missing(column)
+  if (id.length > MAX_ID_LENGTH) throw row.wrong(column, 'is too long')
+  return id
+}
+
+/** A set that is not listed yet may come with a later import, so its row is kept. */
+export function readKnownSet(row: Row, file: FileScope): string {
+  const setNumber = file.setNumbers.spell(readId(row, 'setNumber'))
+  if (!file.setNumbers.listed.has(setNumber)) {
+    file.note(row.line, `Set ${setNumber} is not in the catalogue. The row shows once it is.`)
+  }
+  return setNumber
+}
+
+export function readCurrency(row: Row): string {
+  const code = row.text('currency')?.toUpperCase() ?? row.missing('currency')
+  if (!isCurrency(code)) throw row.wrong('currency', 'is not a code such as USD')
+  return code
+}
+
+/** Sources write 0, or less, for a price that they do not know. */
+export function readPrice(row: Row, column: Column, currency: string): number | null {
+  const minor = row.amount(column, currency)
+  return minor !== null && minor > 0 ? minor : null
+}
+
+export function readPriceInstant(row: Row, file: FileScope): string {
+  const instant = row.date('date')?.instant ?? file.pricedAt
+  if (instant === null) throw new RowError(UNDATED_PRICES)
+  // A price from the future would outrank every true one until its day came.
+  if (isFuture(instant, file.now)) throw row.wrong('date', 'is in the future')
+  return instant
+}
+
+/** Allows a day, for time zones ahead of UTC. */
+export function isFuture(instant: string, now: Date): boolean {
+  return Date.parse(instant) > now.getTime() + DAY_MS
+}
+
+export function readImageUrl(row: Row, column: Column): string | null {
+  const address = row.text(column)
+  return address && /^https?:\/\//i.test(address) && URL.canParse(address) ? address : null
+}
+
+/** A bad code is reported and left out, and the rest of its row is kept. */
+export function readBarcodes(row: Row, column: Column, file: FileScope): string[] {
+  const codes = row.text(column)?.split(/[\s;|]+|,(?=\s|\d{11})/) ?? []
+  return codes.filter(Boolean).flatMap((code) => {
+    // Spreadsheets drop a leading 0.
+    const reading = readBarcode(/^\d{10,11}$/.test(code) ? code.padStart(12, '0') : code)
+    if (reading.kind === 'valid') return [reading.ean13]
+    const fault = /\dE\+\d/i.test(code)
+      ? 'was rounded by a spreadsheet: format the column as text'
+      : reading.kind === 'wrong-check-digit'
+        ? 'has a wrong check digit'
+        : 'is not an EAN-13 or UPC-A'
+    file.note(row.line, `Barcode ${JSON.stringify(code.slice(0, 40))} ${fault}. It is left out.`)
+    return []
+  })
+}
