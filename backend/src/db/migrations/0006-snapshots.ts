@@ -12,4 +12,13 @@ export const createSnapshots: Migration = async (db) => {
     .addColumn('is_sample', 'integer', zeroByDefault)
     .addPrimaryKeyConstraint('portfolio_snapshots_key', ['user_id', 'date', 'currency'])
     .execute()
+
+  await db.schema
+    .createTable('snapshot_positions')
+    .addColumn('user_id', 'text', belongsTo('users.id'))
+    .addColumn('date', 'text', required)
+    .addColumn('positions', 'text', required)
+    .addColumn('is_sample', 'integer', zeroByDefault)
+    .addPrimaryKeyConstraint('snapshot_positions_key', ['user_id', 'date'])
+    .execute()
 }

@@ -11,6 +11,16 @@ export interface PortfolioSnapshotRow {
   is_sample: Generated<Flag>
 }
 
+/** Kept for today and the snapshot before it, to tell price changes from purchases. */
+export interface SnapshotPositionsRow {
+  user_id: string
+  date: string
+  /** `Positions`, as JSON. */
+  positions: string
+  is_sample: Generated<Flag>
+}
+
 export interface SnapshotsTables {
+  snapshot_positions: SnapshotPositionsRow
   portfolio_snapshots: PortfolioSnapshotRow
 }

@@ -1,0 +1,120 @@
+import {
+  type DaySnapshot,
+  type Positions,
+  type Snapshot,
+  toAmount,
+  toAmountOrNull,
+} from '@set-tracker/domain'
+import type { Database } from '../db/database'
+import { toFlag } from '../db/tables/flag'
+
+export interface TakenSnapshot extends DaySnapshot {
+  userId: string
+  date: string
+}
+
+export async function findPositionsBefore(
+  db: Database,
+  userId: string,
+  date: string,
+): Promise<Positions> {
+  const row = await db
+    .selectFrom('snapshot_positions')
+    .select('positions')
+    .where('user_id', '=', userId)
+    .where('date', '<', date)
+    .orderBy('date', 'desc')
+    .executeTakeFirst()
+  return row ? (JSON.parse(row.positions) as Positions) : {}
+}
+
+async function replaceTotals(
+  db: Database,
+  { userId, date, totals, isSample }: TakenSnapshot,
+): Promise<void> {
+  await db
+    .deleteFrom('portfolio_snapshots')
+    .where('user_id', '=', userId)
+    .where('date', '=', date)
+    .execute()
+  for (const { currency, valueMinor, costMinor, priceChangeMinor } of totals) {
+    const figures = {
+      total_value_minor: valueMinor,
+      total_cost_minor: costMinor,
+      price_change_minor: priceChangeMinor,
+      is_sample: toFlag(isSample),
+    }
+    await db
+      .insertInto('portfolio_snapshots')
+      .values({ user_id: userId, date, currency, ...figures })
+      .onConflict((conflict) =>
+        conflict.columns(['user_id', 'date', 'currency']).doUpdateSet(figures),
+      )
+      .execute()
+  }
+}
+
+async function replacePositions(
+  db: Database,
+  { userId, date, positions, isSample }: TakenSnapshot,
+): Promise<void> {
+  const held = { positions: JSON.stringify(positions), is_sample: toFlag(isSample) }
+  await db
+    .insertInto('snapshot_positions')
+    .values({ user_id: userId, date, ...held })
+    .onConflict((conflict) => conflict.columns(['user_id', 'date']).doUpdateSet(held))
+    .execute()
+  const previousDate = db
+    .selectFrom('snapshot_positions')
+    .select((eb) => eb.fn.max('date').as('date'))
+    .where('user_id', '=', userId)
+    .where('date', '<', date)
+  await db
+    .deleteFrom('snapshot_positions')
+    .where('user_id', '=', userId)
+    .where('date', '<', previousDate)
+    .execute()
+}
+
+/** Writes each snapshot over any of the same user and day. Call it in a transaction. */
+export async function saveSnapshots(
+  db: Database,
+  snapshots: readonly TakenSnapshot[],
+): Promise<void> {
+  for (const snapshot of snapshots) {
+    await replaceTotals(db, snapshot)
+    await replacePositions(db, snapshot)
+  }
+}
+
+export async function listSnapshots(
+  db: Database,
+  userId: string,
+  since: string,
+): Promise<Snapshot[]> {
+  const rows = await db
+    .selectFrom('portfolio_snapshots')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('date', '>=', since)
+    .orderBy('date')
+    .orderBy('currency')
+    .execute()
+  return rows.map(({ date, currency, ...row }) => ({
+    date,
+    currency,
+    totalValue: toAmountOrNull(row.total_value_minor, currency),
+    totalCost: toAmountOrNull(row.total_cost_minor, currency),
+    priceChange: toAmount(row.price_change_minor, currency),
+    isSample: row.is_sample === 1,
+  }))
+}
+
+/** Everyone who has ever added an item. */
+export function listCollectors(db: Database): Promise<{ id: string; currency: string }[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'currency'])
+    .where('id', 'in', db.selectFrom('owned_items').select('user_id'))
+    .execute()
+}
