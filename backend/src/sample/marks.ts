@@ -1,0 +1,17 @@
+import type { Database } from '../db/database'
+
+/** `sample` stands while the sample is loaded; `sample-removal` until its replacement is written. */
+type Mark = 'sample' | 'sample-removal'
+
+export async function setMark(db: Database, subject: Mark): Promise<void> {
+  await db.insertInto('revisions').values({ subject, revision: 1 }).execute()
+}
+
+/** Removes a mark, and says whether it stood. */
+export async function takeMark(db: Database, subject: Mark): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('revisions')
+    .where('subject', '=', subject)
+    .executeTakeFirstOrThrow()
+  return numDeletedRows > 0
+}
