@@ -5,6 +5,8 @@ export const FALLBACK_CURRENCY = 'USD'
 
 const currenciesByCode = new Map(iso4217.map((entry) => [entry.code, entry]))
 
+export const CURRENCY_CODES: readonly string[] = [...currenciesByCode.keys()]
+
 export function isCurrency(code: string): boolean {
   return currenciesByCode.has(code)
 }

@@ -1,1 +1,2 @@
 export { SignInScreen } from './components/SignInScreen'
+export { ProfileScreen } from './components/ProfileScreen'

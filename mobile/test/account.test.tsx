@@ -1,0 +1,87 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { accountApi, healthApi } from '@set-tracker/domain'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { deleteItem } from '@/services/collection'
+import { backend, openApp } from './support/open-app'
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+const signInForm = () => screen.findByLabelText('E-mail address')
+
+test('a bad address and a wrong code show inline, and the right code opens Portfolio', async () => {
+  await openApp('/', { signedIn: false })
+  await type('E-mail address', 'collector')
+  await press('Send code')
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/)
+
+  await type('E-mail address', ' Collector@example.com')
+  await press('Send code')
+  expect(await screen.findByText('We sent a code to collector@example.com.')).toBeOnTheScreen()
+  await type('Sign-in code', '000000')
+  expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or has expired/)
+  await type('Sign-in code', '123 456')
+  expect(await screen.findByRole('heading', { name: 'Portfolio' })).toBeOnTheScreen()
+})
+
+test('a failed send keeps the address', async () => {
+  backend.failure = 'network'
+  await openApp('/', { signedIn: false })
+  await type('E-mail address', 'collector@example.com')
+  await press('Send code')
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Cannot connect/)
+  expect(await signInForm()).toHaveDisplayValue('collector@example.com')
+})
+
+test('a server with sample data offers its account, and says where the code is', async () => {
+  backend.serve(healthApi.getHealth, () => ({ status: 'ok', sampleAccount: 'demo@example.com' }))
+  backend.serve(accountApi.requestCode, () => ({ delivery: 'console' }))
+  await openApp('/', { signedIn: false })
+  await press('Try the sample collection')
+  expect(await screen.findByText(/demo@example.com is on the server's console/)).toBeOnTheScreen()
+})
+
+test('Profile saves the currency, and puts back a switch that was not saved', async () => {
+  await openApp('/profile')
+  expect(await screen.findByText(/does not sponsor/)).toBeOnTheScreen()
+  fireEvent.press(screen.getByRole('combobox', { name: 'Currency' }))
+  fireEvent.press(await screen.findByRole('option', { name: /EUR/ }))
+  await waitFor(() => expect(backend.user.currency).toBe('EUR'))
+
+  backend.failure = 'network'
+  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false)
+  expect(await screen.findByText(/Not saved/)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Notifications')).toBeChecked()
+})
+
+test('signing out warns of unsent edits, then clears the device', async () => {
+  await openApp('/profile')
+  backend.failure = 'network'
+  await act(() => deleteItem('0b9f3c52-6f0e-4d0b-8a55-3f6a1c2d7e90'))
+  await press('Sign out')
+  expect(await screen.findByText(/1 change has not reached the server/)).toBeOnTheScreen()
+  await press('Sign out anyway')
+  expect(await signInForm()).toHaveDisplayValue('')
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
+  await waitFor(async () => expect(await stored()).not.toMatch(/collector@|0b9f3c52|fake-token/))
+})
+
+test('deletion asks first, and a failure leaves the user signed in', async () => {
+  await openApp('/profile')
+  await press('Delete account')
+  backend.failure = 503
+  await press('Delete everything')
+  expect(await screen.findByText('The server refused.')).toBeOnTheScreen()
+  expect(backend.requestsTo(accountApi.deleteMe)).toHaveLength(0)
+
+  backend.failure = null
+  await press('Delete everything')
+  await signInForm()
+  expect(backend.requestsTo(accountApi.deleteMe)).toHaveLength(1)
+})
+
+test('a refused token returns to sign-in with the address filled in', async () => {
+  backend.failure = 401
+  await openApp('/profile')
+  expect(await signInForm()).toHaveDisplayValue('collector@example.com')
+})
