@@ -1,10 +1,12 @@
+import type { NewsTag } from '@set-tracker/domain'
+
 export interface NewsArticleRow {
   id: string
   source: string
   title: string
   summary: string
   url: string
-  tag: 'rumour' | 'leak' | 'official'
+  tag: NewsTag
   published_at: string
 }
 

@@ -1,10 +1,96 @@
-import type { ReactNode } from 'react'
-import { Screen, Skeleton } from '@/components/ui'
+import { formatDate } from '@set-tracker/domain'
+import { router, useFocusEffect } from 'expo-router'
+import Bell from 'lucide-react-native/icons/bell'
+import { type ReactNode, useCallback, useState } from 'react'
+import { SetRow } from '@/components/sets/SetRow'
+import {
+  Button,
+  Column,
+  EmptyState,
+  ListRow,
+  Loaded,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '@/components/ui'
+import { usePricingContext } from '@/hooks/usePricingContext'
+import { useAlerts, useMarkAlertsRead } from '../hooks/useAlerts'
+import { useRetiringSets } from '../hooks/useRetiringSets'
+import { useWatches } from '../hooks/useWatches'
+import { PushPrompt } from './PushPrompt'
+import { WatchRow } from './WatchRow'
+
+function openSet(setNumber: string): void {
+  router.push({ pathname: '/sets/[setNumber]', params: { setNumber } })
+}
+
+function Section({ title, children }: { title: string; children?: ReactNode[] }): ReactNode {
+  if (!children?.length) return null
+  return (
+    <Column gap="xs">
+      <Text role="heading" aria-level={2} variant="label">
+        {title}
+      </Text>
+      {children}
+    </Column>
+  )
+}
 
 export function AlertsScreen(): ReactNode {
+  const { now } = usePricingContext()
+  const watches = useWatches()
+  const { data: alerts, refetch: refetchAlerts } = useAlerts()
+  const { data: retiringSets, refetch: refetchRetiringSets } = useRetiringSets()
+  const [isScrollEnabled, setScrollEnabled] = useState(true)
+
+  // With notifications off, nothing else tells this screen that a watch has fired.
+  const { refetch: refetchWatches } = watches
+  useFocusEffect(
+    useCallback(() => {
+      for (const refetch of [refetchWatches, refetchAlerts, refetchRetiringSets])
+        void refetch({ cancelRefetch: false })
+    }, [refetchWatches, refetchAlerts, refetchRetiringSets]),
+  )
+  useMarkAlertsRead(alerts)
+
   return (
     <Screen title="Alerts">
-      <Skeleton />
+      <Loaded query={watches}>
+        {(items) => (
+          <ScreenScroll scrollEnabled={isScrollEnabled}>
+            <PushPrompt />
+            {items.length === 0 && (
+              <EmptyState
+                icon={Bell}
+                title="No watches yet"
+                message="Open a set and watch it, to hear when it is about to retire or is back in stock."
+              >
+                <Button label="Find a set" onPress={() => router.navigate('/explore')} />
+              </EmptyState>
+            )}
+            <Section title="Your watches">
+              {items.map((watch) => (
+                <WatchRow key={watch.id} watch={watch} setScrollEnabled={setScrollEnabled} />
+              ))}
+            </Section>
+            <Section title="History">
+              {alerts?.map(({ id, message, sentAt, setNumber }) => (
+                <ListRow
+                  key={id}
+                  title={message}
+                  detail={formatDate(sentAt, now)}
+                  onPress={setNumber ? () => openSet(setNumber) : undefined}
+                />
+              ))}
+            </Section>
+            <Section title="Popular sets retiring soon">
+              {retiringSets?.map((set) => (
+                <SetRow key={set.setNumber} set={set} onPress={() => openSet(set.setNumber)} />
+              ))}
+            </Section>
+          </ScreenScroll>
+        )}
+      </Loaded>
     </Screen>
   )
 }

@@ -7,6 +7,7 @@ import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAlertsBadge } from '@/features/alerts'
 import { colors, space, textStyles } from '@/theme'
 
 const BAR_HEIGHT = 62
@@ -21,12 +22,14 @@ const TABS = [
 
 export function MainTabs(): ReactNode {
   const { bottom } = useSafeAreaInsets()
+  const alertsBadge = useAlertsBadge()
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.label,
+        tabBarBadgeStyle: styles.badge,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
@@ -36,7 +39,11 @@ export function MainTabs(): ReactNode {
         <Tabs.Screen
           key={name}
           name={name}
-          options={{ title, tabBarIcon: ({ color }) => <Icon size={22} color={color} /> }}
+          options={{
+            title,
+            tabBarBadge: name === 'alerts' ? alertsBadge : undefined,
+            tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
+          }}
         />
       ))}
     </Tabs>
@@ -45,6 +52,7 @@ export function MainTabs(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.xs, backgroundColor: colors.card, borderTopColor: colors.hairline },
+  badge: { backgroundColor: colors.accent, color: colors.onAccent },
   label: {
     fontFamily: textStyles.control.fontFamily,
     fontSize: 12,

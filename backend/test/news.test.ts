@@ -1,0 +1,135 @@
+import { writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { writeSampleNews } from '../src/sample/write-news'
+import { refreshNews } from '../src/services/news'
+import { downloadFeed } from '../src/sources/download-feed'
+import { readSources } from '../src/sources/sources-file'
+import { daysAgo, rss, serveFeeds } from './support/feed-server'
+import { scratchFolder } from './support/scratch'
+import { testApp, testContext } from './support/test-app'
+
+const story = (id, fields) => ({ title: `Story ${id}`, link: `https://news.test/${id}`, ...fields })
+
+async function readFeeds(feeds) {
+  const { context, signIn } = await testApp()
+  onTestFinished((await serveFeeds(context.settings.dataDir, feeds)).close)
+  const outcomes = await refreshNews(context)
+  const user = await signIn()
+  const list = async (query = '') => (await user.get(`/news${query}`)).body.items
+  return { context, user, outcomes, list }
+}
+
+test('RSS and Atom become plain articles, newest first', async () => {
+  const description =
+    '<h2>Big</h2><p>A <a href="/x">new</a> set &amp; more<img src="a.png"></p><script>x()</script>'
+  const atom = `<?xml version="1.0" encoding="ISO-8859-1"?><feed xmlns="http://www.w3.org/2005/Atom">
+    <id>f</id><title>Feed</title><entry><id>1</id><title>Café corner</title>
+    <link rel="replies" href="https://news.test/replies"/><link href="https://news.test/cafe"/>
+    <updated>${daysAgo(1).toISOString()}</updated><summary>Open again</summary></entry></feed>`
+  const { list } = await readFeeds([
+    { name: 'One', body: rss([story(1, { age: 2, description })]) },
+    { name: 'Two', body: Buffer.from(atom, 'latin1') },
+  ])
+  expect(await list()).toMatchObject([
+    { source: 'Two', title: 'Café corner', summary: 'Open again', url: 'https://news.test/cafe' },
+    { source: 'One', title: 'Story 1', summary: 'Big A new set & more' },
+  ])
+})
+
+test("the tag comes from the feed's setting, then the categories, then the title", async () => {
+  const { list, user } = await readFeeds([
+    { name: 'Tagged', tag: 'leak', body: rss([story(1, { category: 'Rumours', age: 1 })]) },
+    {
+      name: 'Mixed',
+      body: rss([
+        story(2, { category: 'Rumors', title: 'Leaked box', age: 2 }),
+        story(3, { title: 'Official pictures leaked', age: 3 }),
+        story(4, { title: 'A bleak castle', age: 4 }),
+      ]),
+    },
+  ])
+  expect((await list()).map(({ tag }) => tag)).toEqual(['leak', 'rumour', 'leak', 'official'])
+  expect(await list('?tag=rumour')).toMatchObject([{ title: 'Leaked box' }])
+  expect(await list('?tag=')).toHaveLength(4)
+  expect((await user.get('/news?tag=gossip')).status).toBe(400)
+})
+
+test('a story is kept once, without tracking, and only with a web address', async () => {
+  const links = [
+    'https://news.test/a?id=1&utm_source=x',
+    'https://news.test/a?id=1',
+    'javascript:void(0)',
+  ]
+  const { list, context } = await readFeeds([
+    { name: 'One', body: rss(links.map((link) => ({ title: 'Story', link }))) },
+  ])
+  expect(await refreshNews(context)).toEqual([{ name: 'One', added: 0 }])
+  expect(await list()).toMatchObject([{ url: 'https://news.test/a?id=1' }])
+})
+
+test('articles last 90 days from publication, and none is dated in the future', async () => {
+  const { list, context } = await readFeeds([
+    {
+      name: 'One',
+      body: rss([story(1, { age: 91 }), story(2, { age: 89 }), story(3, { age: -9 })]),
+    },
+  ])
+  const articles = await list()
+  expect(articles.map(({ title }) => title)).toEqual(['Story 3', 'Story 2'])
+  expect(Date.parse(articles[0].publishedAt)).toBeLessThanOrEqual(Date.now())
+
+  context.now = () => daysAgo(-2)
+  await refreshNews(context)
+  const kept = await context.db.selectFrom('news_articles').select('title').execute()
+  expect(kept).toEqual([{ title: 'Story 3' }])
+})
+
+test('a broken feed stops no other', async () => {
+  const { outcomes } = await readFeeds([
+    { name: 'Down', body: (response) => response.writeHead(500).end() },
+    { name: 'Not a feed', body: '<html></html>' },
+    { name: 'Huge', body: Buffer.alloc(6 * 1024 * 1024) },
+    { name: 'Good', body: rss([story(1)]) },
+  ])
+  expect(outcomes).toEqual([
+    { name: 'Down', problem: 'The feed answered 500.' },
+    { name: 'Not a feed', problem: expect.any(String) },
+    { name: 'Huge', problem: 'The feed is larger than 5 MB.' },
+    { name: 'Good', added: 1 },
+  ])
+})
+
+test('a feed that never ends is given up', async () => {
+  const feeds = await serveFeeds(scratchFolder(), [{ body: (response) => response.write('<rss>') }])
+  onTestFinished(feeds.close)
+  await expect(downloadFeed(`${feeds.origin}/0`, 100)).rejects.toThrow(/timeout|abort/)
+})
+
+test('real articles replace the sample ones, and are paged', async () => {
+  const stories = Array.from({ length: 51 }, (_, id) => story(id))
+  const { context, user, list } = await readFeeds([{ name: 'One', body: rss(stories) }])
+  await writeSampleNews(context.db, new Date())
+  await refreshNews(context)
+  const { items, nextCursor } = (await user.get('/news')).body
+  const all = [...items, ...(await list(`?cursor=${nextCursor}`))]
+  expect(all.map(({ title }) => title).sort()).toEqual(stories.map(({ title }) => title).sort())
+})
+
+test('an unconfigured server contacts nobody', async () => {
+  const fetched = vi.spyOn(globalThis, 'fetch')
+  onTestFinished(() => fetched.mockRestore())
+  expect(await refreshNews(await testContext())).toEqual([])
+  expect(fetched).not.toHaveBeenCalled()
+})
+
+test.each([
+  ['{"news": [{"name": "A", "url": "ftp://news.test"}]}', 'news[0].url'],
+  ['{"news": [{"name": "A", "url": "https://news.test", "tag": "x"}]}', 'news[0].tag'],
+  ['{"nwes": []}', 'nwes'],
+  ['{', 'cannot be read as JSON'],
+])('a mistake in sources.json is named: %s', (text, named) => {
+  const folder = scratchFolder()
+  writeFileSync(join(folder, 'sources.json'), text)
+  expect(() => readSources(folder)).toThrow(named)
+})
