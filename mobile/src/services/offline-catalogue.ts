@@ -5,20 +5,24 @@ import {
   offlineIndexApi,
   type SetSummary,
 } from '@set-tracker/domain'
-import { queryOptions } from '@tanstack/react-query'
 import { callApi } from './api'
 import { queryClient } from './query-client'
 
 const MAX_SEARCH_RESULTS = 50
+const INDEX_KEY = ['offline-index']
 
-export const offlineIndexQuery = queryOptions({
-  queryKey: ['offline-index'],
-  queryFn: () => callApi(offlineIndexApi.getOfflineIndex, {}, { timeoutMs: MINUTE_MS }),
-  staleTime: DAY_MS,
-  gcTime: Infinity,
-  structuralSharing: false,
-  meta: { persist: true },
-})
+/** Fetches the index unless the one on this device is under a day old. Never rejects. */
+export async function refreshOfflineIndex(): Promise<void> {
+  const fetchedAt = queryClient.getQueryState(INDEX_KEY)?.dataUpdatedAt ?? 0
+  if (Date.now() - fetchedAt < DAY_MS) return
+  await queryClient.prefetchQuery({
+    queryKey: INDEX_KEY,
+    queryFn: () => callApi(offlineIndexApi.getOfflineIndex, {}, { timeoutMs: MINUTE_MS }),
+    gcTime: Infinity,
+    structuralSharing: false,
+    meta: { persist: true },
+  })
+}
 
 type CachedSet = SetSummary & Partial<Pick<IndexedSet, 'barcodes'>>
 

@@ -21,3 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // A dropdown opens only once it has been measured.
 require('react-native').View.prototype.measureInWindow = (report) => report(0, 100, 390, 48)
+
+jest.mock('expo-camera', () => require('./fake-camera').expoCamera)
+jest.mock('expo-image-manipulator', () => require('./fake-camera').expoImageManipulator)
