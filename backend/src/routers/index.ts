@@ -1,6 +1,7 @@
 import { accountRouter } from './account'
 import { decodeRouter } from './decode'
 import { healthRouter } from './health'
+import { inventoryRouter } from './inventory'
 import { ownedItemsRouter } from './owned-items'
 import { minifigsRouter } from './minifigs'
 import { offlineIndexRouter } from './offline-index'
@@ -10,7 +11,7 @@ import type { Router } from './route'
 import { watchesRouter } from './watches'
 import { setsRouter } from './sets'
 
-export const routers: Router[] = [
+export const routers: Router[] = [inventoryRouter, 
   decodeRouter,
   portfolioRouter,
   offlineIndexRouter,

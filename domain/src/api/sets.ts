@@ -63,8 +63,6 @@ export const setDetailSchema = setSummarySchema.extend({
   exitDate: z.iso.date().nullable(),
   updatedAt: z.iso.datetime(),
   partOut: partOutSchema.nullable(),
-  /** A price source has been asked for this set; read it again shortly. */
-  refreshPending: z.boolean(),
   reviews: z.array(reviewSchema),
   reviewsNextCursor: z.string().nullable(),
   reviewAverage: z.number().nullable(),
@@ -81,22 +79,43 @@ export const pricePointSchema = z.object({
 })
 export type PricePoint = z.infer<typeof pricePointSchema>
 
+/** A line of a parts list, for one copy of the set. `partId` and `color` together are its key. */
+export const setPartSchema = z.object({
+  partId: z.string(),
+  color: z.string(),
+  name: z.string(),
+  imageUrl: z.string().nullable(),
+  quantity: z.int(),
+})
+export type SetPart = z.infer<typeof setPartSchema>
+
 export const setParamsSchema = z.object({ setNumber: setNumberSchema })
+
+const setSearchSchema = z
+  .object({
+    q: textSchema(200, 'The search'),
+    theme: textSchema(200, 'The theme'),
+    year: z.coerce.number<number>('The year must be a number.').int().min(0).max(9999),
+    status: z.enum(
+      setStatusSchema.options,
+      'The status must be available, retiring_soon or retired.',
+    ),
+    cursor: cursorSchema,
+  })
+  .partial()
+export type SetSearch = z.infer<typeof setSearchSchema>
+
+/** `?theme=&year=` means no filter. */
+function withoutBlanks(query: SetSearch): SetSearch {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))
+}
 
 export const setsApi = {
   searchSets: {
     method: 'GET',
     path: '/sets',
     summary: 'Search sets by name or number',
-    query: z
-      .object({
-        q: textSchema(200, 'The search'),
-        theme: textSchema(200, 'The theme'),
-        year: z.coerce.number<number>('The year must be a number.').int().min(0).max(9999),
-        status: setStatusSchema,
-        cursor: cursorSchema,
-      })
-      .partial(),
+    query: z.preprocess(withoutBlanks, setSearchSchema),
     reply: pageOf(setSummarySchema).extend({ total: z.int(), hiddenByFilters: z.int() }),
   },
   getSetFilters: {
@@ -133,5 +152,12 @@ export const setsApi = {
     summary: "A set's accepted prices, oldest first",
     params: setParamsSchema,
     reply: listOf(pricePointSchema),
+  },
+  listSetParts: {
+    method: 'GET',
+    path: '/sets/:setNumber/parts',
+    summary: "A set's parts with those of its minifigures, and no spares; empty when unknown",
+    params: setParamsSchema,
+    reply: listOf(setPartSchema),
   },
 } as const satisfies Record<string, Endpoint>

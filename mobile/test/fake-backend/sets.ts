@@ -30,7 +30,6 @@ export function fakeSet(fields = {}) {
     retailPrices: [{ price: 199.99, currency: 'USD' }],
     quotes: [fakeQuote('new', 200), fakeQuote('used', 125)],
     partOut: null,
-    refreshPending: false,
     reviews: [],
     reviewsNextCursor: null,
     reviewAverage: null,

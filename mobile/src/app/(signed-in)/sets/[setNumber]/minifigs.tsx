@@ -1,0 +1,1 @@
+export { SetMinifigsScreen as default } from '@/features/minifigs'

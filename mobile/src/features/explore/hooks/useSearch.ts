@@ -1,0 +1,104 @@
+import {
+  type EndpointReply,
+  type Minifig,
+  minifigsApi,
+  setsApi,
+  type SetSummary,
+} from '@set-tracker/domain'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import type { Loadable } from '@/components/ui'
+import { callApi } from '@/services/api'
+import { isUnreachable } from '@/services/api-error'
+import { searchCachedSets } from '@/services/offline-catalogue'
+import type { SetFilters } from './useExploreState'
+
+export interface Results<Item> {
+  items: Item[]
+  total: number
+  hiddenByFilters?: number
+  isFromDevice?: boolean
+}
+
+export interface Search<Item> extends Loadable<Results<Item>> {
+  /** Why a later page is missing. */
+  pageError: Error | null
+  loadMore: () => void
+}
+
+type ResultPage<Item> = Results<Item> & { nextCursor: string | null }
+
+function usePagedSearch<Item>(
+  queryKey: readonly unknown[],
+  readPage: (cursor: string | undefined) => Promise<ResultPage<Item>>,
+): Search<Item> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  })
+  const pages = query.data?.pages
+  const data = useMemo(
+    () => pages?.[0] && { ...pages[0], items: pages.flatMap((page) => page.items) },
+    [pages],
+  )
+  return {
+    data,
+    error: query.error,
+    pageError: query.isFetchNextPageError ? query.error : null,
+    refetch: query.refetch,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+    },
+  }
+}
+
+function searchDevice(
+  q: string,
+  { theme, year, status }: SetFilters,
+): Results<SetSummary> | undefined {
+  const matches = searchCachedSets(q)
+  if (matches.length === 0) return undefined
+  const items = matches.filter(
+    (set) =>
+      (theme === undefined || set.theme === theme) &&
+      (year === undefined || set.year === year) &&
+      (status === undefined || set.status === status),
+  )
+  return {
+    items,
+    total: items.length,
+    hiddenByFilters: matches.length - items.length,
+    isFromDevice: true,
+  }
+}
+
+/** Searches the server or, when that is out of reach, the sets saved on this device. */
+export function useSetSearch(q: string, filters: SetFilters): Search<SetSummary> {
+  const search = usePagedSearch(['set-search', q, filters], (cursor) =>
+    callApi(setsApi.searchSets, { query: { q, ...filters, cursor } }),
+  )
+  const isOffline = !search.data && isUnreachable(search.error)
+  const saved = useMemo(
+    () => (isOffline ? searchDevice(q, filters) : undefined),
+    [isOffline, q, filters],
+  )
+  return { ...search, data: search.data ?? saved }
+}
+
+export function useMinifigSearch(q: string): Search<Minifig> {
+  return usePagedSearch(['minifig-search', q], (cursor) =>
+    callApi(minifigsApi.searchMinifigs, { query: { q, cursor } }),
+  )
+}
+
+export function useFilterChoices(): EndpointReply<typeof setsApi.getSetFilters> {
+  const { data } = useQuery({
+    queryKey: ['set-filters'],
+    queryFn: () => callApi(setsApi.getSetFilters, {}),
+    meta: { persist: true },
+  })
+  return data ?? { themes: [], years: [] }
+}

@@ -1,0 +1,33 @@
+import { FlashList } from '@shopify/flash-list'
+import { useLocalSearchParams } from 'expo-router'
+import PersonStanding from 'lucide-react-native/icons/person-standing'
+import type { ReactNode } from 'react'
+import { EmptyState, Loaded, Screen, screenContent } from '@/components/ui'
+import { useSetMinifigs } from '../hooks/useMinifigs'
+import { MinifigRow } from './MinifigRow'
+
+export function SetMinifigsScreen(): ReactNode {
+  const { setNumber } = useLocalSearchParams<{ setNumber: string }>()
+  return (
+    <Screen back title={`Minifigures in ${setNumber}`}>
+      <Loaded query={useSetMinifigs(setNumber)}>
+        {(minifigs) =>
+          minifigs.length === 0 ? (
+            <EmptyState
+              icon={PersonStanding}
+              title="No minifigures"
+              message="The catalogue lists none for this set."
+            />
+          ) : (
+            <FlashList
+              data={minifigs}
+              keyExtractor={(minifig) => minifig.figId}
+              renderItem={({ item }) => <MinifigRow minifig={item} quantity={item.quantity} />}
+              contentContainerStyle={screenContent}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
+}

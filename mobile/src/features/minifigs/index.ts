@@ -1,0 +1,3 @@
+export { MinifigDetailScreen } from './components/MinifigDetailScreen'
+export { MinifigRow } from './components/MinifigRow'
+export { SetMinifigsScreen } from './components/SetMinifigsScreen'

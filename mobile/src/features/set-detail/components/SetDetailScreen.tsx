@@ -1,0 +1,102 @@
+import { type SetDetail, type SetSummary, toAmount } from '@set-tracker/domain'
+import { router, useLocalSearchParams } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { PriceHistoryCard } from '@/components/sets/PriceHistoryCard'
+import { StatusBadge } from '@/components/sets/StatusBadge'
+import { Button, Card, ListRow, Loaded, Row, Screen, ScreenScroll, Text } from '@/components/ui'
+import { WatchButtons } from '@/features/alerts'
+import { usePricingContext } from '@/hooks/usePricingContext'
+import { readPrice, type TypedPrice } from '@/services/typed-price'
+import { colors, space } from '@/theme'
+import { useShownSet } from '../hooks/useShownSet'
+import { OwnedCopies } from './OwnedCopies'
+import { PriceCards } from './PriceCards'
+import { Reviews } from './Reviews'
+import { SetHeading } from './SetHeading'
+import { ShelfPriceCard } from './ShelfPriceCard'
+
+const SKELETON = [96, 96, 120, 44, 104]
+
+function openAddForm({ setNumber }: SetSummary, shelf: TypedPrice): void {
+  const money = 'money' in shelf ? shelf.money : null
+  const paid = money && { price: toAmount(money.minor, money.currency), currency: money.currency }
+  router.push({ pathname: '/items/new', params: { setNumber, ...paid } })
+}
+
+function DetailSections({ set }: { set: SetDetail }): ReactNode {
+  const open = (list: 'minifigs' | 'parts') =>
+    router.push(`/sets/${encodeURIComponent(set.setNumber)}/${list}`)
+  return (
+    <>
+      <WatchButtons set={set} />
+      <Card style={styles.links}>
+        <ListRow title="Minifigures" onPress={() => open('minifigs')} />
+        <View style={styles.rule} />
+        <ListRow title="Parts list" onPress={() => open('parts')} />
+      </Card>
+      <PriceHistoryCard setNumber={set.setNumber} />
+      <Reviews set={set} />
+    </>
+  )
+}
+
+function SetDetailPage({ setNumber }: { setNumber: string }): ReactNode {
+  const shown = useShownSet(setNumber)
+  const { data: set, detail, partOut } = shown
+  const [shelfText, setShelfText] = useState('')
+  const shelf = readPrice(shelfText, usePricingContext().currency)
+
+  return (
+    <Screen
+      back
+      actions={
+        <View style={styles.status}>
+          <StatusBadge status={set?.status ?? null} />
+        </View>
+      }
+      footer={
+        set && (
+          <Button label="Add to collection" icon={Plus} onPress={() => openAddForm(set, shelf)} />
+        )
+      }
+    >
+      <Loaded query={shown} skeleton={SKELETON}>
+        {(summary) => (
+          <ScreenScroll>
+            <SetHeading set={summary} detail={detail} />
+            <PriceCards set={summary} partOut={partOut} />
+            <ShelfPriceCard
+              set={summary}
+              partOut={partOut}
+              text={shelfText}
+              typed={shelf}
+              onChangeText={setShelfText}
+            />
+            <OwnedCopies setNumber={setNumber} />
+            {detail && <DetailSections set={detail} />}
+            {!detail && shown.error && (
+              <Row spread wrap>
+                <Text variant="detail">Reviews, watches and parts need a connection.</Text>
+                <Button kind="link" compact label="Try again" onPress={() => shown.refetch()} />
+              </Row>
+            )}
+          </ScreenScroll>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+export function SetDetailScreen(): ReactNode {
+  const { setNumber } = useLocalSearchParams<{ setNumber: string }>()
+  // The key keeps one set's shelf price from carrying over to the next.
+  return <SetDetailPage key={setNumber} setNumber={setNumber} />
+}
+
+const styles = StyleSheet.create({
+  status: { paddingRight: space.sm },
+  links: { gap: space.xs, paddingVertical: space.xs },
+  rule: { height: 1, backgroundColor: colors.hairline },
+})

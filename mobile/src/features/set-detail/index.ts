@@ -1,0 +1,2 @@
+export { PartsScreen } from './components/PartsScreen'
+export { SetDetailScreen } from './components/SetDetailScreen'
