@@ -66,10 +66,10 @@ async function* readRows(
   heading: Heading<unknown>,
   conventions: Conventions,
 ): AsyncGenerator<Row> {
-  const parser = parse({ ...CSV_OPTIONS, delimiter: heading.delimiter })
+  const parser = parse({ ...CSV_OPTIONS, delimiter: heading.delimiter, from_line: heading.line })
   // A failure also destroys the parser, so the loop hears of it.
   pipeline(text.chunks(), parser, () => undefined)
-  let nextLine = 1
+  let nextLine = heading.line
   for await (const cells of parser as AsyncIterable<string[]>) {
     const line = nextLine++
     for (const cell of cells) nextLine += cell.match(LINE_BREAK)?.length ?? 0
