@@ -17,7 +17,7 @@ export interface Reading {
   margin: number
   /** How much better the digits would fit if they need not form a valid code, in the same units. */
   strain: number
-  /** The mean squared error, where paper to ink is 1. */
+  /** The mean squared error, as a share of the bars' variance. */
   misfit: number
   /** The same for the worst stretch, which shows a covered digit or a missing guard. */
   worstMisfit: number
@@ -26,7 +26,7 @@ export interface Reading {
 const MIN_CORRELATION = 0.68
 const FITTING_ROUNDS = 4
 /** Keeps a flawless picture from dividing by zero. */
-const MIN_MISFIT = 0.0005
+const MIN_ERROR = 0.0005
 
 /** Sharp bars can follow a crumpled surface. Blurred ones need a stiff warp to hold them in place. */
 const STARTS = [
@@ -63,14 +63,18 @@ function readFit(line: Float64Array, { model, choices, curves }: Fit): Reading {
   const [best, second] = bestCodes(costs)
   const freeCost = costs.reduce((sum, patterns) => sum + Math.min(...patterns), 0)
   const refined = refineModel(line, model, joinPatterns(best.choices), curves)
-  const { mean, worst } = measureMisfit(observedDarkness(line, refined), refined, best.choices)
-  const digitError = Math.max(MIN_MISFIT, mean) * DIGIT_MODULES * SAMPLES_PER_MODULE
+  const { mean, worst, variance } = measureMisfit(
+    observedDarkness(line, refined),
+    refined,
+    best.choices,
+  )
+  const digitError = Math.max(MIN_ERROR, mean) * DIGIT_MODULES * SAMPLES_PER_MODULE
   return {
     ean13: best.ean13,
     margin: (second.cost - best.cost) / digitError,
     strain: (best.cost - freeCost) / digitError,
-    misfit: mean,
-    worstMisfit: worst,
+    misfit: mean / variance,
+    worstMisfit: worst / variance,
   }
 }
 

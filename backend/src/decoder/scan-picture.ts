@@ -16,7 +16,7 @@ const BANDS: Band[] = [
 ]
 /** A region is dropped when this many bands have shown nothing like a symbol. */
 const TRIAL_BANDS = 3
-const PROMISING_MISFIT = 0.05
+const PROMISING_MISFIT = 0.35
 
 /** Reads one scanline at a time, likeliest first, so that the caller can stop at any point. */
 export function* scanPicture(image: GreyImage): Generator<Reading | null> {

@@ -33,18 +33,23 @@ export function scoreDigits(observed: Float64Array, optics: Optics, choices: num
   })
 }
 
-/** The mean squared error over the whole symbol, and over its worst stretch of seven modules. */
+/** The mean squared error overall and in the worst seven modules, beside the bars' own variance. */
 export function measureMisfit(
   observed: Float64Array,
   optics: Optics,
   choices: number[],
-): { mean: number; worst: number } {
-  const residual = combine([observed, paintSymbol(joinPatterns(choices), optics)], [1, -1])
+): { mean: number; worst: number; variance: number } {
+  const expected = paintSymbol(joinPatterns(choices), optics)
+  const residual = combine([observed, expected], [1, -1])
+  const quiet = QUIET_MODULES * SAMPLES_PER_MODULE
+  const bars = expected.subarray(quiet, -quiet)
+  const variance =
+    dot(bars, bars) / bars.length - (bars.reduce((sum, value) => sum + value) / bars.length) ** 2
   const size = 7 * SAMPLES_PER_MODULE
   let worst = 0
   for (let first = 0; first + size <= residual.length; first += SAMPLES_PER_MODULE) {
     const stretch = residual.subarray(first, first + size)
     worst = Math.max(worst, dot(stretch, stretch) / size)
   }
-  return { mean: dot(residual, residual) / residual.length, worst }
+  return { mean: dot(residual, residual) / residual.length, worst, variance }
 }

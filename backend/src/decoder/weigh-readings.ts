@@ -1,11 +1,11 @@
 import type { Reading } from './read-scanline'
 
-const MAX_MISFIT = 0.045
-const MAX_WORST_MISFIT = 0.12
+const MAX_MISFIT = 0.3
+const MAX_WORST_MISFIT = 0.9
 const MAX_STRAIN = 1.5
 const MIN_MARGIN = 0.5
 /** One scanline is enough only when it is this clear. */
-const DECISIVE = { margin: 8, misfit: 0.015 }
+const DECISIVE = { margin: 8, misfit: 0.12 }
 const MIN_JOINT_MARGIN = 5
 const MIN_LEAD_OVER_RIVALS = 3
 
