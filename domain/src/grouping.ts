@@ -1,0 +1,73 @@
+import type { SetSummary } from './api/sets'
+import type { Money } from './money'
+import { type CurrencyTotal, type Holding, totalItems, type ValuedItem } from './valuation'
+
+export type GroupBy = 'theme' | 'year'
+export type SortBy = 'value' | 'gain' | 'name'
+
+export type ListedHolding = Holding & { set: Pick<SetSummary, 'name' | 'theme' | 'year'> }
+
+export interface ItemGroup<Item> {
+  title: string
+  items: ValuedItem<Item>[]
+  totals: CurrencyTotal[]
+}
+
+const collator = new Intl.Collator('en')
+
+function unknownLast<T>(
+  left: T | null,
+  right: T | null,
+  compare: (left: T, right: T) => number,
+): number {
+  if (left === null || right === null) return Number(left === null) - Number(right === null)
+  return compare(left, right)
+}
+
+/** Amounts in different currencies cannot be ranked, so the user's come first, then A to Z. */
+function largestFirst(userCurrency: string): (left: Money, right: Money) => number {
+  const rank = ({ currency }: Money): string => (currency === userCurrency ? '' : currency)
+  return (left, right) => {
+    if (left.currency === right.currency) return right.minor - left.minor
+    return rank(left) < rank(right) ? -1 : 1
+  }
+}
+
+function sortItems<Item extends ListedHolding>(
+  items: readonly ValuedItem<Item>[],
+  sortBy: SortBy,
+  userCurrency: string,
+): ValuedItem<Item>[] {
+  const byAmount = largestFirst(userCurrency)
+  return [...items].sort(
+    (left, right) =>
+      (sortBy === 'name' ? 0 : unknownLast(left[sortBy], right[sortBy], byAmount)) ||
+      collator.compare(left.item.set.name, right.item.set.name),
+  )
+}
+
+function compareGroupKeys(left: string | number, right: string | number): number {
+  return typeof left === 'number' ? Number(right) - left : collator.compare(left, String(right))
+}
+
+/** Themes A to Z or release years newest first, sorted inside each group, with unknowns last. */
+export function groupItems<Item extends ListedHolding>(
+  items: readonly ValuedItem<Item>[],
+  { groupBy, sortBy }: { groupBy: GroupBy; sortBy: SortBy },
+  userCurrency: string,
+): ItemGroup<Item>[] {
+  const groups = new Map<string | number | null, ValuedItem<Item>[]>()
+  for (const valued of items) {
+    const key = valued.item.set[groupBy]
+    const members = groups.get(key)
+    if (members) members.push(valued)
+    else groups.set(key, [valued])
+  }
+  return [...groups]
+    .sort(([left], [right]) => unknownLast(left, right, compareGroupKeys))
+    .map(([key, members]) => ({
+      title: String(key ?? `Unknown ${groupBy}`),
+      items: sortItems(members, sortBy, userCurrency),
+      totals: totalItems(members, userCurrency),
+    }))
+}

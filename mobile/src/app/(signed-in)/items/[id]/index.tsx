@@ -1,0 +1,1 @@
+export { OwnedItemScreen as default } from '@/features/owned-item'

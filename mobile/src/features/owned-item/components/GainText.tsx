@@ -1,0 +1,28 @@
+import { formatSignedMoney, formatSignedPercent, type Money } from '@set-tracker/domain'
+import type { ReactNode } from 'react'
+import type { TextStyle } from 'react-native'
+import { Text } from '@/components/ui'
+import type { ColorName, TextVariant } from '@/theme'
+
+export function gainColor(gain: Money | null): ColorName {
+  if (!gain || gain.minor === 0) return 'secondary'
+  return gain.minor > 0 ? 'gain' : 'loss'
+}
+
+interface Props {
+  of: { gain: Money | null; gainPercent: number | null }
+  variant?: TextVariant
+  style?: TextStyle
+}
+
+export function GainText({
+  of: { gain, gainPercent },
+  variant = 'figure',
+  style,
+}: Props): ReactNode {
+  return (
+    <Text variant={variant} color={gainColor(gain)} style={style}>
+      {gain ? `${formatSignedMoney(gain)} ${formatSignedPercent(gainPercent)}` : '—'}
+    </Text>
+  )
+}

@@ -1,0 +1,7 @@
+export { AddItemScreen } from './components/AddItemScreen'
+export { EditItemScreen } from './components/EditItemScreen'
+export { GainAndCost } from './components/GainAndCost'
+export { gainColor, GainText } from './components/GainText'
+export { ItemBadges } from './components/ItemBadges'
+export { OwnedItemScreen } from './components/OwnedItemScreen'
+export { CONDITION_LABELS } from './wording'

@@ -1,0 +1,93 @@
+import { findPerformers, formatMoney, type ThemeShare, themeShares } from '@set-tracker/domain'
+import { router } from 'expo-router'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import { type ReactNode, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card, Column, Row, Text, Touchable } from '@/components/ui'
+import { GainText } from '@/features/owned-item'
+import { colors, radius, space } from '@/theme'
+import type { PortfolioItem } from '../list-rows'
+
+interface Props {
+  items: readonly PortfolioItem[]
+  currency: string
+}
+
+/** Folded at first, so that the list of sets starts on the first screen. */
+export function Insights({ items, currency }: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  const performers = useMemo(() => findPerformers(items), [items])
+  const shares = useMemo(() => themeShares(items, currency), [items, currency])
+  if (!performers && shares.length < 2) return null
+
+  const Chevron = isOpen ? ChevronUp : ChevronDown
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+        <Row spread>
+          <Text variant="control">Performers and themes</Text>
+          <Chevron size={20} color={colors.secondary} />
+        </Row>
+      </Touchable>
+      {isOpen && (
+        <Column gap="md" style={styles.content}>
+          {performers && (
+            <Row gap="md" style={styles.performers}>
+              <Performer title="Best" valued={performers.best} />
+              <Performer title="Worst" valued={performers.worst} />
+            </Row>
+          )}
+          {shares.length > 0 && (
+            <Column gap="sm">
+              <Text variant="label">Share of value</Text>
+              {shares.map((share) => (
+                <ShareBar key={share.theme} {...share} />
+              ))}
+            </Column>
+          )}
+        </Column>
+      )}
+    </Card>
+  )
+}
+
+function Performer({ title, valued }: { title: string; valued: PortfolioItem }): ReactNode {
+  return (
+    <Touchable style={styles.fill} onPress={() => router.push(`/items/${valued.item.id}`)}>
+      <Text variant="label">{title}</Text>
+      <Text variant="name" numberOfLines={1}>
+        {valued.item.set.name}
+      </Text>
+      <GainText of={valued} variant="figureSmall" />
+    </Touchable>
+  )
+}
+
+function ShareBar({ theme, value, percent }: ThemeShare): ReactNode {
+  return (
+    <Column accessible gap="xs">
+      <Row>
+        <Text variant="detail" color="body" style={styles.fill}>
+          {theme}
+        </Text>
+        <Text variant="figureSmall" color="secondary">
+          {formatMoney(value)}
+        </Text>
+        <Text variant="figureSmall">{`${percent.toFixed(1)}%`}</Text>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  content: { paddingBottom: space.md },
+  performers: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  track: { borderRadius: radius.pill, backgroundColor: colors.hairline },
+  bar: { height: space.xs, borderRadius: radius.pill, backgroundColor: colors.accent },
+})

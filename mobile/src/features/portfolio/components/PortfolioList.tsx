@@ -1,0 +1,109 @@
+import {
+  formatCount,
+  groupItems,
+  priceCaveat,
+  type PriceCaveat,
+  valuePortfolio,
+} from '@set-tracker/domain'
+import { FlashList } from '@shopify/flash-list'
+import { useMutation } from '@tanstack/react-query'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react'
+import { Button, Column, EmptyState, Row, screenContent, SearchInput, Text } from '@/components/ui'
+import type { CollectionItem } from '@/hooks/useOwnedItems'
+import { usePricingContext } from '@/hooks/usePricingContext'
+import { usePortfolioChoices } from '../hooks/usePortfolioChoices'
+import { filterItems, type PortfolioRow, toRows } from '../list-rows'
+import { CaveatFilters } from './CaveatFilters'
+import { GroupHeading } from './GroupHeading'
+import { Insights } from './Insights'
+import { ItemRow } from './ItemRow'
+import { ListControls } from './ListControls'
+import { TotalsCard } from './TotalsCard'
+
+interface Props {
+  collection: CollectionItem[]
+  onRefresh: () => Promise<unknown>
+}
+
+function renderRow({ item: row }: { item: PortfolioRow }) {
+  return row.kind === 'group' ? <GroupHeading group={row.group} /> : <ItemRow valued={row.valued} />
+}
+
+export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
+  const context = usePricingContext()
+  const { groupBy, sortBy } = usePortfolioChoices()
+  const [search, setSearch] = useState('')
+  const [chosenCaveat, setChosenCaveat] = useState<PriceCaveat | null>(null)
+  // Only a pull shows the spinner; a refresh in the background must not move the list.
+  const pull = useMutation({ mutationFn: onRefresh })
+
+  const { items, totals } = useMemo(
+    () => valuePortfolio(collection, context),
+    [collection, context],
+  )
+  // A filter lapses when fresh prices leave nothing for it to show.
+  const caveat =
+    chosenCaveat && items.some((each) => priceCaveat(each) === chosenCaveat) ? chosenCaveat : null
+  const settledSearch = useDeferredValue(search)
+  const shown = useMemo(
+    () => filterItems(items, settledSearch, caveat),
+    [items, settledSearch, caveat],
+  )
+  const rows = useMemo(
+    () => toRows(groupItems(shown, { groupBy, sortBy }, context.currency)),
+    [shown, groupBy, sortBy, context.currency],
+  )
+  const isFiltered = shown.length < items.length
+
+  function showAll(): void {
+    setSearch('')
+    setChosenCaveat(null)
+  }
+
+  const header = (
+    <Column gap="sm">
+      <TotalsCard items={items} totals={totals}>
+        <CaveatFilters items={items} value={caveat} onChange={setChosenCaveat} />
+      </TotalsCard>
+      <Insights
+        items={items}
+        currency={totals.find(({ value }) => value)?.currency ?? context.currency}
+      />
+      <SearchInput label="Search your sets" value={search} onChangeText={setSearch} />
+      <ListControls />
+      {isFiltered && (
+        <Row spread>
+          <Text
+            variant="detail"
+            aria-live="polite"
+          >{`Showing ${shown.length} of ${formatCount(items.length, 'item')}`}</Text>
+          <Button compact kind="link" label="Show all" onPress={showAll} />
+        </Row>
+      )}
+    </Column>
+  )
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No matching sets"
+          message="Try a name, a set number or a theme."
+        />
+      }
+      contentContainerStyle={screenContent}
+      // Sorting moves every row, and following one of them would scroll the controls away.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshing={pull.isPending}
+      onRefresh={() => pull.mutate()}
+    />
+  )
+}
