@@ -11,7 +11,8 @@ import type { Router } from './route'
 import { watchesRouter } from './watches'
 import { setsRouter } from './sets'
 
-export const routers: Router[] = [inventoryRouter, 
+export const routers: Router[] = [
+  inventoryRouter,
   decodeRouter,
   portfolioRouter,
   offlineIndexRouter,

@@ -3,16 +3,12 @@ import type { Database } from '../db/database'
 import type { PartPriceRow } from '../db/tables/prices'
 import { findMinifigs, type ValuedMinifig } from '../repositories/minifigs'
 import { listNewPartPrices, type PartLine } from '../repositories/set-contents'
-import type { SetContents } from './set-contents'
+import { countPieces, type SetContents } from './set-contents'
 
 interface MinifigLot extends Pick<ValuedMinifig, 'values'> {
   figId: string
   copies: number
   pieces: number
-}
-
-function countPieces(lines: readonly PartLine[]): number {
-  return lines.reduce((sum, line) => sum + line.quantity, 0)
 }
 
 /** A minifigure with a value is sold whole; the others are sold as their parts. */

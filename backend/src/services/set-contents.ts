@@ -17,6 +17,10 @@ export interface SetContents {
   parts: PartLine[]
 }
 
+export function countPieces(lines: readonly PartLine[]): number {
+  return lines.reduce((sum, line) => sum + line.quantity, 0)
+}
+
 function addCount(counts: Counts, id: string, count: number): void {
   counts.set(id, (counts.get(id) ?? 0) + count)
 }

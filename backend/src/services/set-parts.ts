@@ -1,14 +1,18 @@
 import type { SetPart } from '@set-tracker/domain'
 import type { Database } from '../db/database'
-import { readSetContents } from './set-contents'
+import { findSetRow } from '../repositories/sets'
+import { countPieces, readSetContents } from './set-contents'
 
 const alphabetical = new Intl.Collator('en', { numeric: true })
 
 /** One copy's parts, by colour and then name. Empty when the set has no parts list. */
 export async function listSetParts(db: Database, setNumber: string): Promise<SetPart[]> {
   const { parts: lines, minifigs } = await readSetContents(db, setNumber)
-  // Minifigure parts alone would pass for the whole list, and a check could reach 100% on them.
-  if (lines.every((line) => minifigs.has(line.ownerId))) return []
+  // Minifigure parts alone are the whole list only when the set holds nothing else.
+  if (lines.every((line) => minifigs.has(line.ownerId))) {
+    const set = await findSetRow(db, setNumber)
+    if (countPieces(lines) < (set?.pieces ?? Infinity)) return []
+  }
 
   const parts = new Map<string, SetPart>()
   for (const line of lines) {

@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest'
+import { seedSet } from './support/seed'
+import { testApp } from './support/test-app'
+
+async function catalogue() {
+  const { db, signIn } = await testApp()
+  for (const set of [
+    { setNumber: '10300-1', status: 'available' },
+    { setNumber: '6848-2', name: 'Inter-Planetary Shuttle', theme: 'Space', year: 1988 },
+    { setNumber: '6848-1', name: 'Strategic Pursuer', theme: 'Space', year: 1988 },
+    { setNumber: '68480-1', name: 'Café X-wing' },
+    { setNumber: '5005-1', name: 'Millennium Falcon', is_merchandise: 1 },
+    { setNumber: '4488-1', name: 'Millennium Falcon', pieces: 87, year: 2003 },
+    { setNumber: '75192-1', name: 'Millennium Falcon', pieces: 7541, year: 2017 },
+  ])
+    await seedSet(db, set)
+  const { get } = await signIn()
+  const search = async (query) => (await get(`/sets?${new URLSearchParams(query)}`)).body
+  const numbers = async (query) => (await search(query)).items.map((set) => set.setNumber)
+  return { db, get, search, numbers }
+}
+
+test.each([
+  [' #10300 ', ['10300-1']],
+  ['6848', ['6848-1', '6848-2', '68480-1']],
+  ['6848-2', ['6848-2']],
+  ['milenium falcon', ['75192-1', '4488-1', '5005-1']],
+  ['lanetar', ['6848-2']],
+  ['cafe xwing', ['68480-1']],
+  ['10301', []],
+  ['%', []],
+])('searching for "%s"', async (q, expected) => {
+  const { numbers } = await catalogue()
+  expect(await numbers({ q })).toEqual(expected)
+})
+
+test('filters narrow the results and count what they hide; blank ones are ignored', async () => {
+  const { get, search, numbers } = await catalogue()
+  expect(await numbers({ theme: 'Space' })).toEqual(['6848-1', '6848-2'])
+  expect(await search({ q: 'falcon', year: 2017 })).toMatchObject({ total: 1, hiddenByFilters: 2 })
+  expect((await search({ q: '', theme: '', year: '', status: '' })).total).toBe(7)
+  expect((await get('/sets?status=sold')).status).toBe(400)
+  expect((await get('/catalogue/filters')).body).toEqual({
+    themes: ['Icons', 'Space'],
+    years: [2022, 2017, 2003, 1988],
+  })
+})
+
+test('a status edited in the database is filtered on at once', async () => {
+  const { db, numbers } = await catalogue()
+  expect(await numbers({ status: 'retired' })).toEqual([])
+  await db
+    .updateTable('sets')
+    .set({ status: 'retired' })
+    .where('set_number', '=', '10300-1')
+    .execute()
+  expect(await numbers({ status: 'retired' })).toEqual(['10300-1'])
+})
+
+test('sets added while the server runs are found, a page at a time', async () => {
+  const { db, search } = await catalogue()
+  expect((await search({ q: 'castle' })).total).toBe(0)
+  for (let n = 0; n < 35; n++) await seedSet(db, { setNumber: `${900 + n}-1`, name: 'Castle' })
+  const first = await search({ q: 'castle' })
+  const second = await search({ q: 'castle', cursor: first.nextCursor })
+  expect(second.nextCursor).toBeNull()
+  expect(new Set([...first.items, ...second.items].map((set) => set.setNumber)).size).toBe(35)
+})
