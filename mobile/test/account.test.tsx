@@ -4,7 +4,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { deleteItem } from '@/services/collection'
 import { backend, openApp } from './support/open-app'
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+async function press(name) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 const signInForm = () => screen.findByLabelText('E-mail address')
 

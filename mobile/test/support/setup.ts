@@ -3,6 +3,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 
 // The router's test library mocks Reanimated, and that mock lacks this hook.
 require('expo-router/testing-library')

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { type ReactNode, useMemo, useRef } from 'react'
+import { type ReactElement, useMemo, useRef } from 'react'
 import { Platform, type Role, StyleSheet, View } from 'react-native'
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
 import { colors, radius, size, space } from '@/theme'
@@ -22,7 +22,7 @@ interface Props extends ChoiceProps<string> {
   prefix?: string
 }
 
-function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactNode {
+function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactElement {
   return (
     <Row accessible role="option" aria-selected={isChosen} style={styles.option}>
       <Text color={isChosen ? 'accent' : 'body'} style={styles.text}>
@@ -34,14 +34,14 @@ function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactNode 
 }
 
 /** One choice from a list. The library's own parts have no roles, so ours replace them. */
-export function Select({ label, choices, value, onChange, compact, prefix }: Props): ReactNode {
+export function Select({ label, choices, value, onChange, compact, prefix }: Props): ReactElement {
   const dropdown = useRef<IDropdownRef>(null)
   // The library writes to its items.
   const items = useMemo(() => choices.map((choice) => ({ ...choice })), [choices])
   const chosen = choices.find((choice) => choice.value === value)?.label ?? value
   const hasSearch = choices.length > LONGEST_WITHOUT_SEARCH
 
-  const renderTrigger = (isOpen?: boolean): ReactNode => (
+  const renderTrigger = (isOpen?: boolean): ReactElement => (
     <Touchable
       role="combobox"
       aria-label={label}
