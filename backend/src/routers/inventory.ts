@@ -1,0 +1,12 @@
+import { inventoryApi } from '@set-tracker/domain'
+import { readProgress, saveProgress } from '../services/inventory'
+import { route, type Router } from './route'
+
+export const inventoryRouter: Router = (api, { db }) => {
+  route(api, inventoryApi.getInventoryProgress, async ({ user, params }) => ({
+    parts: await readProgress(db, user, params.ownedItemId),
+  }))
+  route(api, inventoryApi.saveInventoryProgress, async ({ user, params, body }) => ({
+    parts: await saveProgress(db, user, params.ownedItemId, body.parts),
+  }))
+}

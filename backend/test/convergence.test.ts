@@ -1,0 +1,5 @@
+import { test } from 'vitest'
+import { expectDevicesToConverge } from './support/two-devices'
+
+test('two devices converge on the last write in 50 random histories', () =>
+  expectDevicesToConverge(50))
