@@ -52,6 +52,11 @@ it('rejects a row whose cells have shifted, and an amount in another currency', 
   expect(() => euros.amount('price', 'USD')).toThrow('not in USD')
 })
 
+it('keeps an empty cell between tabs in its place', async () => {
+  const [row] = await read('setName\tprice\tdate\n\t\t2025-03-07')
+  expect(row.cells).toEqual(['', '', '2025-03-07'])
+})
+
 it('counts the lines inside a quoted cell', async () => {
   const rows = await read('setName,price\r\n"A\r\nB",1\r\n\r\nC,2')
   expect(rows.map(({ line }) => line)).toEqual([2, 5])

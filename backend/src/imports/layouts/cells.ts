@@ -11,6 +11,7 @@ export const UNDATED_PRICES =
 
 export function readId(row: Row, column: Column): string {
   const id = row.singleLine(column)?.replace(/^#\s*/, '') || row.missing(column)
+  if (!/[a-z\d]/i.test(id)) throw row.wrong(column, 'has no letter or digit')
   if (id.length > MAX_ID_LENGTH) throw row.wrong(column, 'is too long')
   return id
 }
@@ -58,8 +59,9 @@ export function readImageUrl(row: Row, column: Column): string | null {
 export function readBarcodes(row: Row, column: Column, file: FileScope): string[] {
   const codes = row.text(column)?.split(/[\s;|]+|,(?=\s|\d{11})/) ?? []
   return codes.filter(Boolean).flatMap((code) => {
-    // Spreadsheets drop a leading 0.
-    const reading = readBarcode(/^\d{10,11}$/.test(code) ? code.padStart(12, '0') : code)
+    // Spreadsheets drop a leading 0, and may add a decimal.
+    const digits = code.replace(/\.0+$/, '')
+    const reading = readBarcode(/^\d{10,11}$/.test(digits) ? digits.padStart(12, '0') : digits)
     if (reading.kind === 'valid') return [reading.ean13]
     const fault = /\dE\+\d/i.test(code)
       ? 'was rounded by a spreadsheet: format the column as text'

@@ -49,7 +49,7 @@ function lineTable<Table extends LineTable>(
       const inventory_id = readNumber(row, 'inventory_id')
       const quantity = readNumber(row, 'quantity')
       if (!item || quantity === 0) return null
-      return { inventory_id, quantity, import_stamp: file.stamp, ...item } as InventoryLine
+      return { inventory_id, quantity, import_stamp: file.stamp, ...item }
     },
     write(transaction, lines, file) {
       for (const line of lines) file.inventoriesSeen.add(line.inventory_id)

@@ -50,7 +50,7 @@ export class Row {
 
   text(column: Column): string | null {
     const cell = this.cells[this.header.position(column)]?.trim() ?? ''
-    return UNKNOWN.test(cell) ? null : cell
+    return UNKNOWN.test(cell) ? null : cell.replaceAll('\u00a0', ' ')
   }
 
   /** A line break in a name or an id is the sign of a stray quote that swallowed other rows. */
