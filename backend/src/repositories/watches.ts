@@ -99,7 +99,7 @@ export async function findDueWatchIds(db: Database, limit: number): Promise<stri
     .selectFrom('watches')
     .select('id')
     .where('is_due', '=', 1)
-    .where(({ not, exists }) => not(exists(sampleRemoval)))
+    .where((eb) => eb.not(eb.exists(sampleRemoval)))
     .limit(limit)
     .execute()
   return rows.map((row) => row.id)
