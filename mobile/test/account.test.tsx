@@ -8,7 +8,10 @@ async function press(name) {
   const button = await screen.findByRole('button', { name })
   await act(async () => fireEvent.press(button))
 }
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+async function type(label, text) {
+  const input = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(input, text))
+}
 const signInForm = () => screen.findByLabelText('E-mail address')
 
 test('a bad address and a wrong code show inline, and the right code opens Portfolio', async () => {
@@ -53,7 +56,9 @@ test('Profile saves the currency, and puts back a switch that was not saved', as
   backend.failure = 'network'
   fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false)
   expect(await screen.findByText(/Not saved/)).toBeOnTheScreen()
-  expect(screen.getByLabelText('Notifications')).toBeChecked()
+  // Android's switch and iOS's name their state differently.
+  const { on, value } = screen.getByLabelText('Notifications').props
+  expect(on ?? value).toBe(true)
 })
 
 test('signing out warns of unsent edits, then clears the device', async () => {
