@@ -7,6 +7,8 @@ import { readRevision } from '../repositories/revisions'
 const FORGIVING_WORD = /^\p{L}{5,}$/u
 const TYPOS_PER_LETTER = 0.2
 const MAX_WORDS = 12
+/** People type the brand first, and few names hold it. */
+const LEADING_BRAND = /^\s*lego\s+(?=\S)/i
 
 export interface Named {
   id: string
@@ -54,7 +56,7 @@ async function buildIndex<Entry extends Named>(entries: Entry[]): Promise<NameIn
     processTerm: fold,
     searchOptions: {
       combineWith: 'AND',
-      prefix: true,
+      prefix: (word) => word.length > 1,
       boost: { theme: 0.3 },
       // Of sets with like names, people more often mean the large one.
       boostDocument: (position: number) => 1 + Math.log10(1 + (entries[position]?.pieces ?? 0)) / 4,
@@ -63,7 +65,7 @@ async function buildIndex<Entry extends Named>(entries: Entry[]): Promise<NameIn
   await words.addAllAsync(documents, { chunkSize: 500 })
 
   function find(text: string): Matches<Entry> {
-    const terms = fold(normaliseSetNumber(text)).split(/\s+/, MAX_WORDS)
+    const terms = fold(normaliseSetNumber(text.replace(LEADING_BRAND, ''))).split(/\s+/, MAX_WORDS)
     const typed = terms.join(' ')
     if (typed === '') return { byNumber: [], byName: entries }
 

@@ -38,7 +38,7 @@ function HistoryChart({ history, paid }: { history: PricePoint[]; paid?: Money }
     ...line,
     prices: prices.filter((point) => point.condition === condition),
   })).filter((line) => line.prices.length >= 2)
-  if (lines.length === 0) return <Text variant="detail">A chart needs prices from two days.</Text>
+  if (lines.length === 0) return <Text variant="detail">No price history yet</Text>
 
   const describe = (point?: PricePoint) =>
     point && `${formatMoney(toMoney(point.price, currency))} on ${formatDate(point.date, now)}`
