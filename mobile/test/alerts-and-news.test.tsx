@@ -10,7 +10,11 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({}
 
 const NAME = 'Back to the Future Time Machine'
 const addWatch = (type) => backend.addWatch({ setNumber: '10300-1', type })
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
 
 afterEach(() => jest.restoreAllMocks())
 

@@ -2,18 +2,20 @@ import { formatDate } from '@set-tracker/domain'
 import { router, useFocusEffect } from 'expo-router'
 import Bell from 'lucide-react-native/icons/bell'
 import { type ReactNode, useCallback, useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { SetRow } from '@/components/sets/SetRow'
 import {
   Button,
   Column,
   EmptyState,
-  ListRow,
   Loaded,
   Screen,
   ScreenScroll,
   Text,
+  Touchable,
 } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
+import { space } from '@/theme'
 import { useAlerts, useMarkAlertsRead } from '../hooks/useAlerts'
 import { useRetiringSets } from '../hooks/useRetiringSets'
 import { useWatches } from '../hooks/useWatches'
@@ -75,12 +77,14 @@ export function AlertsScreen(): ReactNode {
             </Section>
             <Section title="History">
               {alerts?.map(({ id, message, sentAt, setNumber }) => (
-                <ListRow
+                <Touchable
                   key={id}
-                  title={message}
-                  detail={formatDate(sentAt, now)}
+                  style={styles.alert}
                   onPress={setNumber ? () => openSet(setNumber) : undefined}
-                />
+                >
+                  <Text>{message}</Text>
+                  <Text variant="detail">{formatDate(sentAt, now)}</Text>
+                </Touchable>
               ))}
             </Section>
             <Section title="Popular sets retiring soon">
@@ -94,3 +98,5 @@ export function AlertsScreen(): ReactNode {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ alert: { paddingVertical: space.sm } })
