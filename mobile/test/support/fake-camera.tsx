@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react'
+import { useEffect, useImperativeHandle } from 'react'
 import { View } from 'react-native'
 
 /** What the device would answer, and what the app last asked of it. */
@@ -15,7 +15,8 @@ export const expoCamera = {
     getCameraPermissionsAsync: readPermission,
     requestCameraPermissionsAsync: readPermission,
   },
-  CameraView: function CameraView({ ref, ...props }) {
+  CameraView: function CameraView({ ref, onCameraReady, ...props }) {
+    useEffect(() => onCameraReady(), [onCameraReady])
     useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///box.jpg' }) }))
     return <View testID="camera" {...props} />
   },

@@ -6,6 +6,7 @@ import { Button, Row, Touchable } from '@/components/ui'
 import { colors, radius, space } from '@/theme'
 
 interface Props {
+  isReady: boolean
   isBusy: boolean
   onType: () => void
   onSearch: () => void
@@ -13,7 +14,7 @@ interface Props {
   onCapture: (() => void) | null
 }
 
-export function CaptureBar({ isBusy, onType, onSearch, onCapture }: Props): ReactNode {
+export function CaptureBar({ isReady, isBusy, onType, onSearch, onCapture }: Props): ReactNode {
   return (
     <Row gap="md" style={styles.bar}>
       <Button
@@ -25,7 +26,13 @@ export function CaptureBar({ isBusy, onType, onSearch, onCapture }: Props): Reac
         onPress={onType}
       />
       {onCapture && (
-        <Touchable aria-label="Capture" aria-busy={isBusy} style={styles.ring} onPress={onCapture}>
+        <Touchable
+          aria-label="Capture"
+          aria-busy={isBusy}
+          disabled={!isReady}
+          style={styles.ring}
+          onPress={onCapture}
+        >
           <View style={styles.disc}>
             {isBusy && <ActivityIndicator aria-hidden color={colors.onAccent} />}
           </View>

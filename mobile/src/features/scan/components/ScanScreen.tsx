@@ -31,6 +31,8 @@ export function ScanScreen(): ReactNode {
   const [isTorchOn, setTorchOn] = useState(false)
   const [hasCameraFailed, setCameraFailed] = useState(false)
   const isCameraOn = access === 'granted' && !hasCameraFailed
+  const [isCameraReady, setCameraReady] = useState(false)
+  if (isCameraReady && !isCameraOn) setCameraReady(false)
 
   return (
     <View role="main" aria-label="Scan" style={[styles.screen, { paddingTop: top }]}>
@@ -40,6 +42,7 @@ export function ScanScreen(): ReactNode {
           facing="back"
           enableTorch={isTorchOn}
           style={StyleSheet.absoluteFill}
+          onCameraReady={() => setCameraReady(true)}
           onMountError={() => setCameraFailed(true)}
         />
       )}
@@ -101,6 +104,7 @@ export function ScanScreen(): ReactNode {
         )}
 
         <CaptureBar
+          isReady={isCameraReady}
           isBusy={scanner.progress !== 'idle'}
           onType={() => scanner.show({ kind: 'typing' })}
           onSearch={() => scanner.search()}
