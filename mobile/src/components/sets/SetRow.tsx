@@ -23,9 +23,13 @@ export function SetRow({ set, onPress, trailing }: Props): ReactNode {
   const figure = price && (
     <Column style={styles.price}>
       <Text variant="figure">{formatMoney(price.price)}</Text>
-      <Text variant="detail" color={quote?.stale ? 'caution' : 'secondary'}>
-        {!quote ? 'retail' : quote.stale ? 'new, stale' : 'new'}
-      </Text>
+      {quote?.source === SAMPLE_SOURCE ? (
+        <Badge label={SAMPLE_SOURCE} />
+      ) : (
+        <Text variant="detail" color={quote?.stale ? 'caution' : 'secondary'}>
+          {!quote ? 'retail' : quote.stale ? 'new, stale' : 'new'}
+        </Text>
+      )}
     </Column>
   )
   return (
@@ -33,12 +37,7 @@ export function SetRow({ set, onPress, trailing }: Props): ReactNode {
       title={set.name}
       detail={describeSet(set)}
       leading={<Picture url={set.imageUrl} />}
-      badges={
-        <>
-          {set.status === 'retiring_soon' && <StatusBadge status={set.status} />}
-          {!trailing && quote?.source === SAMPLE_SOURCE && <Badge label={SAMPLE_SOURCE} />}
-        </>
-      }
+      badges={set.status === 'retiring_soon' && <StatusBadge status={set.status} />}
       trailing={trailing ?? figure}
       onPress={onPress}
     />

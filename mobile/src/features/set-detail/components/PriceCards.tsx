@@ -19,6 +19,7 @@ import { space } from '@/theme'
 /** Three cards fit a phone up to this many characters, as in "$341.20". */
 const LONGEST_LARGE_FIGURE = 7
 const CARD_MIN_WIDTH = 88
+const CHARACTER_WIDTH = 10
 
 interface Figure {
   price: Money | null
@@ -61,7 +62,9 @@ export function PriceCards({
     { label: 'Used', ...marketFigure(unitPrice(set, 'used', context), context.now) },
     { label: 'Part-out', ...partOutFigure(partOut, context.now) },
   ].map((card) => ({ ...card, text: card.price ? formatMoney(card.price) : '—' }))
-  const isLong = cards.some(({ text }) => text.length > LONGEST_LARGE_FIGURE)
+  const longest = Math.max(...cards.map(({ text }) => text.length))
+  const isLong = longest > LONGEST_LARGE_FIGURE
+  const flexBasis = Math.max(CARD_MIN_WIDTH, longest * CHARACTER_WIDTH) * fontScale
   const sources = [...new Set(cards.flatMap(({ source }) => source ?? []))]
   const realSources = sources.filter((source) => source !== SAMPLE_SOURCE)
 
@@ -75,7 +78,7 @@ export function PriceCards({
             aria-label={`${label} price`}
             label={label}
             glow={index === 0}
-            style={[styles.card, { flexBasis: CARD_MIN_WIDTH * fontScale }]}
+            style={[styles.card, { flexBasis }]}
           >
             <Text
               variant={isLong ? 'figure' : 'figureLarge'}
