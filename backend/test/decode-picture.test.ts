@@ -50,7 +50,14 @@ describe('decodePicture', () => {
 })
 
 describe('provenCode', () => {
-  const faint = { ean13: '5702017416588', margin: 3, strain: 0, misfit: 0.05, worstMisfit: 0.1 }
+  const faint = {
+    ean13: '5702017416588',
+    margin: 5,
+    strain: 0,
+    blur: 0.5,
+    misfit: 0.09,
+    worstMisfit: 0.1,
+  }
   const rival = { ...faint, ean13: '5702017416595' }
 
   it('accepts a narrow margin only when it is confirmed', () => {
@@ -61,6 +68,11 @@ describe('provenCode', () => {
 
   it('accepts nothing while a rival has support', () => {
     expect(provenCode([faint, faint, rival])).toBeNull()
+  })
+
+  it('distrusts a loose fit under heavy blur, however often it repeats', () => {
+    const blurred = { ...faint, blur: 1.3 }
+    expect(provenCode([blurred, blurred, blurred])).toBeNull()
   })
 
   it('never takes the second opinion alone', () => {

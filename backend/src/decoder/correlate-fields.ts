@@ -4,7 +4,7 @@ import { SCANLINE_SAMPLES } from './scanline'
 import { FIELDS } from './symbology'
 
 /** The module widths tried, in scanline samples. */
-export const WIDTHS = Array.from({ length: 12 }, (_, step) => 2.5 * 1.08 ** step)
+export const WIDTHS = Array.from({ length: 14 }, (_, step) => 2.15 * 1.08 ** step)
 
 const SAMPLES_PER_MODULE = 2
 const NOISE_VARIANCE = 2

@@ -1,21 +1,32 @@
 import type { Reading } from './read-scanline'
 
-const MAX_MISFIT = 0.3
+const MIN_MARGIN = 1
+const MAX_STRAIN = 1
 const MAX_WORST_MISFIT = 0.9
-const MAX_STRAIN = 1.5
-const MIN_MARGIN = 0.5
+/** Under heavy blur some wrong code always fits loosely, so the fit must be closer. */
+const MISFIT_LIMITS = { sharp: { blur: 0.7, misfit: 0.3 }, blurred: { blur: 1.15, misfit: 0.05 } }
 /** One scanline is enough only when it is this clear. */
-const DECISIVE = { margin: 8, misfit: 0.12 }
-const MIN_JOINT_MARGIN = 5
+const DECISIVE = { margin: 8, misfit: 0.12, strain: 0.01 }
+const MIN_JOINT_MARGIN = 9
 const MIN_LEAD_OVER_RIVALS = 3
 
-export function isCredible({ margin, strain, misfit, worstMisfit }: Reading): boolean {
+function maxMisfitAt(blur: number): number {
+  const { sharp, blurred } = MISFIT_LIMITS
+  const share = Math.min(1, Math.max(0, (blur - sharp.blur) / (blurred.blur - sharp.blur)))
+  return sharp.misfit + share * (blurred.misfit - sharp.misfit)
+}
+
+export function isCredible({ margin, strain, misfit, worstMisfit, blur }: Reading): boolean {
   return (
     margin >= MIN_MARGIN &&
-    strain <= Math.min(MAX_STRAIN, margin) &&
-    misfit <= MAX_MISFIT &&
+    strain <= MAX_STRAIN &&
+    misfit <= maxMisfitAt(blur) &&
     worstMisfit <= MAX_WORST_MISFIT
   )
+}
+
+function isDecisive({ margin, misfit, strain }: Reading): boolean {
+  return margin >= DECISIVE.margin && misfit <= DECISIVE.misfit && strain <= DECISIVE.strain
 }
 
 const supportOf = (readings: Reading[]): number =>
@@ -23,17 +34,15 @@ const supportOf = (readings: Reading[]): number =>
 
 /** The code that the readings of one picture prove, if any. A miss is better than a wrong code. */
 export function provenCode(readings: Reading[], secondOpinion?: string): string | null {
-  const credible = readings.filter(isCredible)
+  const isConfirmed = ({ ean13, margin }: Reading): boolean =>
+    ean13 === secondOpinion && margin >= MIN_MARGIN
+  const credible = readings.filter((reading) => isCredible(reading) || isConfirmed(reading))
   for (const { ean13 } of credible) {
     const agreeing = credible.filter((reading) => reading.ean13 === ean13)
     const support = supportOf(agreeing)
     if (support < MIN_LEAD_OVER_RIVALS * (supportOf(credible) - support)) continue
-    const isDecisive = agreeing.some(
-      ({ margin, misfit, strain }) =>
-        margin >= DECISIVE.margin && misfit <= DECISIVE.misfit && strain < 0.01,
-    )
     const isRepeated = agreeing.length >= 2 && support >= MIN_JOINT_MARGIN
-    if (isDecisive || isRepeated || ean13 === secondOpinion) return ean13
+    if (isRepeated || agreeing.some(isDecisive) || ean13 === secondOpinion) return ean13
   }
   return null
 }
