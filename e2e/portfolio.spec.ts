@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { addDays, utcDate } from '@set-tracker/domain'
 import { seedSet } from '../backend/test/support/seed'
 import { expect, test } from './support/fixtures'
@@ -110,4 +111,33 @@ test('a pointer reads any day of the chart, which ends at the headline', async (
   await expect(totals(page)).toContainText('Cost $150.00')
   await chart.hover({ position: { x: 300, y: 40 } })
   await expect(totals(page)).toContainText('Value $410.00')
+})
+
+test('5,000 items have exact totals, and only rows in view are mounted', async ({ page, db }) => {
+  test.slow()
+  const user = await db.selectFrom('users').select('id').executeTakeFirstOrThrow()
+  const now = new Date().toISOString()
+  const purchase = () => ({
+    id: randomUUID(),
+    user_id: user.id,
+    set_number: '10300-1',
+    condition: 'sealed',
+    quantity: 1,
+    purchase_price_minor: 1999,
+    currency: 'USD',
+    notes: '',
+    created_at: now,
+    updated_at: now,
+  })
+  for (let batch = 0; batch < 5; batch++)
+    await db
+      .insertInto('owned_items')
+      .values(Array.from({ length: 1000 }, purchase))
+      .execute()
+  await add(page, FIRE_TRUCK)
+  await page.reload()
+  await expect(totals(page)).toContainText('$1,000,010.00', { timeout: 30_000 })
+  await expect(totals(page)).toContainText('$99,962.50')
+  await expect(row(page, 'Time Machine').first()).toBeAttached()
+  expect(await row(page, 'Time Machine').count()).toBeLessThan(50)
 })

@@ -32,6 +32,7 @@ import { deleteItem } from '@/services/collection'
 import { goBack } from '@/services/navigation'
 import { CONDITION_LABELS, describeSum, explainGain } from '../wording'
 import { GainAndCost } from './GainAndCost'
+import { HeadlineFigure } from './HeadlineFigure'
 import { ItemBadges } from './ItemBadges'
 import { SetHeading } from './SetHeading'
 import { WithOwnedItem } from './WithOwnedItem'
@@ -143,7 +144,7 @@ function ValueCard({ valued, now }: { valued: ValuedItem<CollectionItem>; now: D
         <ItemBadges valued={valued} />
       </Row>
       <Column>
-        <Text variant="figureHero">{valued.value ? formatMoney(valued.value) : 'No price'}</Text>
+        <HeadlineFigure>{valued.value ? formatMoney(valued.value) : 'No price'}</HeadlineFigure>
         <Text variant="detail">{describeSum(valued, now)}</Text>
       </Column>
       <GainAndCost of={valued} />

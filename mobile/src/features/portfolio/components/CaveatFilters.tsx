@@ -17,7 +17,7 @@ export function CaveatFilters({ items, value, onChange }: Props): ReactNode {
   })).filter(({ count }) => count > 0)
   if (counts.length === 0) return null
   return (
-    <Row wrap style={{ marginVertical: -8 }}>
+    <Row wrap style={{ flexShrink: 1, rowGap: 0 }}>
       {counts.map(({ caveat, count }) => (
         <Touchable
           key={caveat}

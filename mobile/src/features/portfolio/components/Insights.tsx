@@ -56,7 +56,7 @@ function Performer({ title, valued }: { title: string; valued: PortfolioItem }):
   return (
     <Touchable style={styles.fill} onPress={() => router.push(`/items/${valued.item.id}`)}>
       <Text variant="label">{title}</Text>
-      <Text variant="name" numberOfLines={1}>
+      <Text variant="name" numberOfLines={2}>
         {valued.item.set.name}
       </Text>
       <GainText of={valued} variant="figureSmall" />

@@ -1,7 +1,7 @@
 import { type CurrencyTotal, formatCount, formatMoney, SAMPLE_SOURCE } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
 import { Badge, Card, Column, Row, Text } from '@/components/ui'
-import { GainAndCost } from '@/features/owned-item'
+import { GainAndCost, HeadlineFigure } from '@/features/owned-item'
 import type { PortfolioItem } from '../list-rows'
 import { ValueHistory } from './ValueHistory'
 
@@ -28,21 +28,14 @@ export function TotalsCard({ items, totals, children }: Props): ReactNode {
             </Text>
             {isSample && index === 0 && <Badge label={SAMPLE_SOURCE} />}
           </Row>
-          <Text
-            variant={index === 0 ? 'figureHero' : 'figureLarge'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {total.value ? formatMoney(total.value) : '—'}
-          </Text>
+          <HeadlineFigure>{total.value ? formatMoney(total.value) : '—'}</HeadlineFigure>
           <GainAndCost of={total} />
           {total.itemsWithGain < total.itemCount && (
             <Text variant="detail">{`Gain covers ${total.itemsWithGain} of ${formatCount(total.itemCount, 'item')}`}</Text>
           )}
         </Column>
       ))}
-      {valued.length > 0 && <ValueHistory totals={valued} />}
-      {children}
+      {valued.length > 0 ? <ValueHistory totals={valued}>{children}</ValueHistory> : children}
     </Card>
   )
 }

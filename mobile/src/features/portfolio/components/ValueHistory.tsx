@@ -27,8 +27,14 @@ const RANGES: Choice<HistoryRange>[] = [
   { value: 'all', label: 'All' },
 ]
 
+interface Props {
+  totals: readonly CurrencyTotal[]
+  /** Shares a row with the chart's controls. */
+  children: ReactNode
+}
+
 /** The value over time, for one of the totals' currencies at a time. */
-export function ValueHistory({ totals }: { totals: readonly CurrencyTotal[] }): ReactNode {
+export function ValueHistory({ totals, children }: Props): ReactNode {
   const { now } = usePricingContext()
   const range = usePortfolioChoices((choices) => choices.range)
   const query = usePortfolioHistory(range)
@@ -49,7 +55,7 @@ export function ValueHistory({ totals }: { totals: readonly CurrencyTotal[] }): 
       ) : (
         <Skeleton heights={[CHART_HEIGHT + space.xl]} />
       )}
-      <Row spread wrap>
+      <Row spread wrap gap="xs">
         <Chips
           label="Chart range"
           choices={RANGES}
@@ -64,6 +70,7 @@ export function ValueHistory({ totals }: { totals: readonly CurrencyTotal[] }): 
             onChange={setChosenCurrency}
           />
         )}
+        {children}
       </Row>
     </Column>
   )
