@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, cleanup, renderRouter } from 'expo-router/testing-library'
+import { act, cleanupAsync, renderRouter } from 'expo-router/testing-library'
 import { queryClient } from '@/services/query-client'
 import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
@@ -14,7 +14,7 @@ beforeEach(() => {
 })
 
 afterEach(async () => {
-  cleanup()
+  await cleanupAsync()
   queryClient.clear()
   useSyncStore.setState(useSyncStore.getInitialState())
   await AsyncStorage.clear()

@@ -1,0 +1,28 @@
+import { inventoryApi } from '@set-tracker/domain'
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { backend, openApp } from './support/open-app'
+
+const BRICK = { partId: '3001', color: 'Red', name: 'Brick', imageUrl: null, quantity: 4 }
+
+test('taps made offline show at once, and are sent as one request', async () => {
+  backend.parts['10300-1'] = [BRICK]
+  const { id } = backend.own({ condition: 'used' })
+  await openApp(`/items/${id}/inventory`)
+  await screen.findByText('0% complete')
+  backend.failure = 'network'
+  for (let tap = 0; tap < 3; tap++) fireEvent.press(screen.getByLabelText('One more Red Brick'))
+  expect(screen.getByText('75% complete')).toBeTruthy()
+  await screen.findByText('1 change to send')
+
+  backend.failure = null
+  await act(() => jest.advanceTimersByTimeAsync(6000))
+  expect(backend.requestsTo(inventoryApi.saveInventoryProgress)).toHaveLength(1)
+  expect(backend.foundParts[id]).toEqual([{ partId: '3001', color: 'Red', foundQty: 3 }])
+  expect(screen.getByText('75% complete')).toBeTruthy()
+})
+
+test('a set with no parts list shows no percent', async () => {
+  await openApp(`/items/${backend.own({ condition: 'used' }).id}/inventory`)
+  expect(await screen.findByText('No parts list')).toBeTruthy()
+  expect(screen.queryByText(/% complete/)).toBeNull()
+})
