@@ -1,3 +1,4 @@
+import { SAMPLE_ACCOUNT } from '@set-tracker/domain'
 import { readSettings } from '../core/settings'
 import { buildApp } from '../routers/app'
 import { openContext } from '../services/context'
@@ -13,7 +14,7 @@ export async function serve(): Promise<void> {
   // A mistake in the file stops the start, rather than a job at midnight.
   readSources(context.settings.dataDir)
   if (await loadSampleOnFirstRun(context)) {
-    console.log('Loaded sample data. Sign in as demo@example.com to see a collection.')
+    console.log(`Loaded sample data. Sign in as ${SAMPLE_ACCOUNT} to see a collection.`)
   }
   const app = await buildApp(context)
   const { host, port } = context.settings

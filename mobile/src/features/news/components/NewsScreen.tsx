@@ -64,6 +64,8 @@ export function NewsScreen(): ReactNode {
         {(articles) => (
           <FlashList
             key={tag ?? 'all'}
+            // Sample articles open nothing, so the list itself must take the keyboard's focus.
+            tabIndex={0}
             data={articles}
             keyExtractor={(article) => article.id}
             renderItem={({ item }) => <ArticleCard article={item} />}

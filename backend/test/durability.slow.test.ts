@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import { request } from 'node:http'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { createApiClient } from '../../mobile/src/services/api-client'
+import { ownedItemsApi } from '@set-tracker/domain'
+import { expect, onTestFinished, test } from 'vitest'
+import { scratchEnvironment } from './support/scratch'
+import { seedSet } from './support/seed'
+import { startServer } from './support/server-process'
+import { testContext } from './support/test-app'
+
+const ITEM = { setNumber: '10300-1', condition: 'sealed', quantity: 1 }
+
+async function installation() {
+  const environment = { ...(await scratchEnvironment()), RATE_LIMIT: '1000000' }
+  const { db } = await testContext(environment)
+  await seedSet(db, { status: 'available' })
+  async function start() {
+    const server = await startServer(environment)
+    onTestFinished(() => server.stop())
+    return server
+  }
+  const first = await start()
+  const token = await first.signIn('collector@example.com')
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' }
+  return { db, start, first, token, headers }
+}
+
+test('20 kills under writes lose no saved item', async () => {
+  const { db, start, first, token } = await installation()
+  const saved = []
+  for (let kills = 0, server = first; kills < 20; kills++, server = await start()) {
+    const callApi = createApiClient(`${server.url}/api`, () => token)
+    const killAfter = saved.length + 10 + kills
+    const keepWriting = async () => {
+      for (;;) {
+        saved.push(
+          (await callApi(ownedItemsApi.createOwnedItem, { body: { ...ITEM, id: randomUUID() } }))
+            .id,
+        )
+        if (saved.length === killAfter) await server.stop('SIGKILL')
+      }
+    }
+    await Promise.allSettled(Array.from({ length: 4 }, keepWriting))
+    expect(saved.length).toBeGreaterThanOrEqual(killAfter)
+  }
+  const stored = await db.selectFrom('owned_items').select('id').execute()
+  expect(stored.map(({ id }) => id)).toEqual(expect.arrayContaining(saved))
+})
+
+test('shutdown finishes a request in flight', async () => {
+  const { first, headers } = await installation()
+  const upload = request(`${first.url}/api/owned-items`, {
+    method: 'POST',
+    agent: false,
+    headers: { ...headers, expect: '100-continue' },
+  })
+  upload.flushHeaders()
+  await once(upload, 'continue')
+  const stopped = first.stop()
+  await sleep(300)
+  upload.end(JSON.stringify(ITEM))
+  const [reply] = await once(upload, 'response')
+  reply.resume()
+  expect(reply.statusCode).toBeLessThan(300)
+  await stopped
+})
+
+test('with two servers on one database, a watch fires once', async () => {
+  const { db, start, first, headers } = await installation()
+  await start()
+  const body = JSON.stringify({ setNumber: '10300-1', type: 'retiring' })
+  await fetch(`${first.url}/api/watches`, { method: 'POST', headers, body })
+  await db.updateTable('sets').set({ status: 'retiring_soon' }).execute()
+  // Long enough for both servers to look several times.
+  await sleep(5000)
+  expect(await db.selectFrom('alert_events').select('id').execute()).toHaveLength(1)
+})
