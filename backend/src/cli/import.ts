@@ -1,3 +1,4 @@
+import { formatCount } from '@set-tracker/domain'
 import { Presets, SingleBar } from 'cli-progress'
 import { z } from 'zod'
 import { OperatorError } from '../core/errors'
@@ -6,6 +7,7 @@ import { listImportFiles } from '../imports/import-file'
 import { isFuture } from '../imports/layouts/cells'
 import { importFiles } from '../services/catalogue-import'
 import { type Context, openContext } from '../services/context'
+import { refreshNews } from '../services/news'
 import { printImportReport } from './import-summary'
 
 export interface ImportFlags {
@@ -27,6 +29,17 @@ async function importPaths(context: Context, paths: string[], flags: ImportFlags
   printImportReport(report, flags.verbose)
 }
 
+async function importSources(context: Context): Promise<void> {
+  const outcomes = await refreshNews(context)
+  if (outcomes.length === 0) console.log('No sources are set up. Name files or folders to import.')
+  for (const outcome of outcomes) {
+    if ('problem' in outcome) {
+      console.error(`${outcome.name}: ${outcome.problem}`)
+      process.exitCode = 1
+    } else console.log(`${outcome.name}: ${formatCount(outcome.added, 'new article')}`)
+  }
+}
+
 export async function runImport(paths: string[], flags: ImportFlags): Promise<void> {
   const { asOf } = flags
   if (asOf !== undefined && (!z.iso.date().safeParse(asOf).success || isFuture(asOf, new Date()))) {
@@ -34,8 +47,7 @@ export async function runImport(paths: string[], flags: ImportFlags): Promise<vo
   }
   const context = await openContext(readSettings())
   try {
-    if (paths.length === 0) throw new OperatorError('Name the files or folders to import.')
-    await importPaths(context, paths, flags)
+    await (paths.length > 0 ? importPaths(context, paths, flags) : importSources(context))
   } finally {
     await context.db.destroy()
   }

@@ -19,7 +19,7 @@ program
 
 program
   .command('import [paths...]')
-  .description('import catalogue, price and review files, or folders of them')
+  .description('import catalogue, price and review files; with no path, read the news feeds')
   .option('--as-of <date>', 'the date (YYYY-MM-DD) of prices whose rows have none')
   .option('--verbose', 'list every remark on the rows that were imported')
   .action(async (paths: string[], flags: object) =>
