@@ -7,6 +7,7 @@ import { downloadFeed } from '../src/sources/download-feed'
 import { readSources } from '../src/sources/sources-file'
 import { daysAgo, rss, serveFeeds } from './support/feed-server'
 import { scratchFolder } from './support/scratch'
+import { runCommand } from './support/server-process'
 import { testApp, testContext } from './support/test-app'
 
 const story = (id, fields) => ({ title: `Story ${id}`, link: `https://news.test/${id}`, ...fields })
@@ -132,4 +133,18 @@ test.each([
   const folder = scratchFolder()
   writeFileSync(join(folder, 'sources.json'), text)
   expect(() => readSources(folder)).toThrow(named)
+})
+
+test('an import with no path reads the feeds, and fails if one does', async () => {
+  const dataDir = scratchFolder()
+  const feeds = [
+    { name: 'Broken', body: '<html></html>' },
+    { name: 'Sound', body: rss([story(1)]) },
+  ]
+  onTestFinished((await serveFeeds(dataDir, feeds)).close)
+  expect(await runCommand(['import'], { DATA_DIR: dataDir })).toMatchObject({
+    exitCode: 1,
+    stdout: 'Sound: 1 new article\n',
+    stderr: expect.stringContaining('Broken: '),
+  })
 })
