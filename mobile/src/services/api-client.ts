@@ -10,7 +10,7 @@ const TIMEOUT_MS = 10_000
 
 export interface CallOptions {
   /** The body of an endpoint that takes an upload. */
-  upload?: BodyInit
+  upload?: RequestInit['body']
   timeoutMs?: number
 }
 
@@ -28,7 +28,9 @@ interface RequestParts {
 
 function addressOf({ path }: Endpoint, { params = {}, query = {} }: RequestParts): string {
   const given = Object.entries(query).filter(([, value]) => value !== undefined)
-  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString()
+  const search = new URLSearchParams(
+    given.map(([name, value]): [string, string] => [name, String(value)]),
+  ).toString()
   const filled = path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   )
