@@ -6,13 +6,13 @@ import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { Toaster } from 'sonner-native'
 import { startPricingClock } from '@/hooks/usePricingContext'
 import { queryClient } from '@/services/query-client'
 import { useSessionStore } from '@/stores/session'
-import { colors, fontFiles, size, textStyles } from '@/theme'
+import { colors, fontFiles, size } from '@/theme'
 import { useDeviceData } from '../hooks/useDeviceData'
 import { OfflineFrame } from './OfflineFrame'
+import { Toasts } from './Toasts'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -51,14 +51,7 @@ export function AppRoot(): ReactNode {
             </OfflineFrame>
           </ThemeProvider>
         </QueryClientProvider>
-        <Toaster
-          theme="dark"
-          toastOptions={{
-            style: styles.toast,
-            titleStyle: textStyles.name,
-            descriptionStyle: textStyles.detail,
-          }}
-        />
+        <Toasts />
       </View>
     </GestureHandlerRootView>
   )
@@ -67,5 +60,4 @@ export function AppRoot(): ReactNode {
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: size.column },
-  toast: { backgroundColor: colors.inset, borderWidth: 1, borderColor: colors.outline },
 })
