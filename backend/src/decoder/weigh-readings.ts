@@ -6,8 +6,8 @@ const MAX_WORST_MISFIT = 0.9
 /** Under heavy blur some wrong code always fits loosely, so the fit must be closer. */
 const MISFIT_LIMITS = { sharp: { blur: 0.7, misfit: 0.3 }, blurred: { blur: 1.15, misfit: 0.05 } }
 /** One scanline is enough only when it is this clear. */
-const DECISIVE = { margin: 8, misfit: 0.12, strain: 0.01 }
-const MIN_JOINT_MARGIN = 9
+const DECISIVE = { margin: 20, misfit: 0.12, strain: 0.01 }
+const MIN_JOINT_MARGIN = 12
 const MIN_LEAD_OVER_RIVALS = 3
 
 function maxMisfitAt(blur: number): number {
