@@ -13,18 +13,7 @@ const button = (page, name) => page.getByRole('button', { name, exact: true })
 const heading = (page, name) => page.getByRole('heading', { name })
 const openScan = (page) => page.getByRole('tab', { name: 'Scan' }).click()
 
-/** A camera's first frames are blank, so this waits for the picture, as a person does. */
-async function capture(page) {
-  await page.waitForFunction(() => {
-    const video = document.querySelector('video')
-    if (!video?.videoWidth) return false
-    const canvas = new OffscreenCanvas(1, 1).getContext('2d')
-    canvas.drawImage(video, 0, 0)
-    const [cornerRed] = canvas.getImageData(0, 0, 1, 1).data
-    return cornerRed > 128
-  })
-  await button(page, 'Capture').click()
-}
+const capture = (page) => button(page, 'Capture').click()
 
 async function typeCode(page, code) {
   await button(page, 'Type it').click()

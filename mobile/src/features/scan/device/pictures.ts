@@ -1,6 +1,7 @@
 import type { CameraView } from 'expo-camera'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
+import { waitForFirstFrame } from './first-frame'
 import { openPictureFile } from './picture-file'
 
 const UPLOAD_SIDE = 1280
@@ -14,6 +15,7 @@ export async function takePicture(
   triesLeft = WARM_UP_TRIES,
 ): Promise<string> {
   if (!camera) throw new Error('The camera is not running.')
+  if (triesLeft === WARM_UP_TRIES) await waitForFirstFrame()
   try {
     return (await camera.takePictureAsync({ imageType: 'jpg', quality: 0.9, shutterSound: false }))
       .uri
