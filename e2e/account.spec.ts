@@ -66,3 +66,13 @@ test.describe('on a server with sample data', () => {
     await expect(page.getByText('Back to the Future Time Machine').first()).toBeVisible()
   })
 })
+
+test('an older tab stands down, and can take over again', async ({ page, server, signIn }) => {
+  await signIn()
+  const newer = await page.context().newPage()
+  await newer.goto(server.url)
+  await expect(page.getByText('Open in another tab')).toBeVisible()
+  await page.getByRole('button', { name: 'Use it here' }).click()
+  await expect(page.getByRole('heading', { name: 'Portfolio' })).toBeVisible()
+  await expect(newer.getByText('Open in another tab')).toBeVisible()
+})

@@ -11,6 +11,7 @@ import { queryClient } from '@/services/query-client'
 import { useSessionStore } from '@/stores/session'
 import { colors, fontFiles, size } from '@/theme'
 import { useDeviceData } from '../hooks/useDeviceData'
+import { NewestTabOnly } from './NewestTabOnly'
 import { OfflineFrame } from './OfflineFrame'
 import { Toasts } from './Toasts'
 
@@ -21,7 +22,7 @@ const navigationTheme = {
   colors: { ...DarkTheme.colors, background: colors.page, primary: colors.accent },
 }
 
-export function AppRoot(): ReactNode {
+function App(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontFiles)
   const isDeviceRead = useDeviceData()
   const isSignedIn = useSessionStore((session) => session.token !== null)
@@ -54,6 +55,14 @@ export function AppRoot(): ReactNode {
         <Toasts />
       </View>
     </GestureHandlerRootView>
+  )
+}
+
+export function AppRoot(): ReactNode {
+  return (
+    <NewestTabOnly>
+      <App />
+    </NewestTabOnly>
   )
 }
 
