@@ -74,6 +74,19 @@ test('PUT /me changes only the settings named', async () => {
   })
 })
 
+test('requests that arrive together each get their own user', async () => {
+  const { client, signIn } = await testApp()
+  const [ada, bob] = [await signIn('ada@example.com'), await signIn('bob@example.com')]
+  const callers = Array.from({ length: 50 }, (_, index) => [
+    ada,
+    bob,
+    client(`x${index}`),
+    client(`y${index}`),
+  ]).flat()
+  const replies = await Promise.all(callers.map((caller) => caller.get('/me')))
+  expect(replies.map(({ body }) => body.email)).toEqual(callers.map(({ user }) => user?.email))
+})
+
 test('signing out revokes that token alone, and clears the push token', async () => {
   const { signIn } = await testApp()
   const [phone, tablet] = [await signIn(), await signIn()]
@@ -111,7 +124,13 @@ test('RATE_LIMIT counts each account apart, over all its tokens and routes', asy
 })
 
 test('security headers suit plain HTTP', async () => {
-  const { headers } = await (await testApp()).anonymous.get('/health')
+  const { app, anonymous } = await testApp()
+  expect((await anonymous.get('/me')).headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+  })
+  const { headers } = await app.inject('/profile')
   expect(headers['x-content-type-options']).toBe('nosniff')
   expect(headers['content-security-policy']).toContain("script-src 'self';")
   expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests')

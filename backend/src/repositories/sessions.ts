@@ -7,19 +7,21 @@ export async function insertSession(db: Database, session: SessionRow): Promise<
   await db.insertInto('sessions').values(session).execute()
 }
 
-export async function findSessionUser(
+/** The users of the sessions that have not expired, by token hash. */
+export async function findSessionUsers(
   db: Database,
-  tokenHash: string,
+  tokenHashes: readonly string[],
   now: Date,
-): Promise<User | null> {
-  const row = await db
+): Promise<Map<string, User>> {
+  const rows = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .selectAll('users')
-    .where('token_hash', '=', tokenHash)
+    .select('token_hash')
+    .where('token_hash', 'in', tokenHashes)
     .where('expires_at', '>', now.toISOString())
-    .executeTakeFirst()
-  return row ? toUser(row) : null
+    .execute()
+  return new Map(rows.map((row) => [row.token_hash, toUser(row)]))
 }
 
 export async function deleteSession(db: Database, tokenHash: string): Promise<void> {

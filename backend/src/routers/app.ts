@@ -21,7 +21,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   // Replies are typed by their schemas, and the tests check them, so they are not parsed again.
   app.setSerializerCompiler(() => JSON.stringify)
   app.setErrorHandler(replyWithError)
-  await addSecurityHeaders(app)
+  addSecurityHeaders(app)
 
   await app.register(
     async (api) => {

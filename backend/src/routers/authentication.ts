@@ -3,7 +3,7 @@ import { type Endpoint, MINUTE_MS, type User } from '@set-tracker/domain'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { RequestError, signedOut } from '../core/errors'
 import type { Context } from '../services/context'
-import { userOfToken } from '../services/sessions'
+import { tokenReader } from '../services/sessions'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,10 +20,11 @@ export function bearerToken(request: FastifyRequest): string {
 
 /** Every route needs a token unless its endpoint says that it is public. */
 export function requireSignIn(api: FastifyInstance, context: Context): void {
+  const userOfToken = tokenReader(context)
   api.decorateRequest('user', null)
   api.addHook('onRequest', async (request) => {
     if (request.routeOptions.config.endpoint?.isPublic) return
-    request.user = await userOfToken(context, bearerToken(request))
+    request.user = await userOfToken(bearerToken(request))
     if (!request.user) throw signedOut()
   })
 }

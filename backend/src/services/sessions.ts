@@ -1,16 +1,18 @@
 import { randomBytes } from 'node:crypto'
 import { DAY_MS, type User } from '@set-tracker/domain'
+import DataLoader from 'dataloader'
 import { sha256 } from '../core/sha256'
 import {
   deleteExpiredSessions,
   deleteSession,
-  findSessionUser,
+  findSessionUsers,
   insertSession,
 } from '../repositories/sessions'
 import { findOrCreateUser, updateUser } from '../repositories/users'
 import type { Context } from './context'
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS
+const TOKENS_PER_QUERY = 100
 
 /** Signs in an address that has proved itself, making its account on the first time. */
 export async function startSession(
@@ -29,8 +31,22 @@ export async function startSession(
   return { token, user }
 }
 
-export function userOfToken({ db, now }: Context, token: string): Promise<User | null> {
-  return findSessionUser(db, sha256(token), now())
+/**
+ * Requests that arrive in one turn of the event loop share one query. It starts after they have all
+ * arrived and nothing is cached, so a token revoked on any server is refused at once.
+ */
+export function tokenReader(context: Context): (token: string) => Promise<User | null> {
+  const loader = new DataLoader<string, User | null>(
+    async (tokens) => {
+      // The next turn's requests ask afresh, even while this query runs.
+      loader.clearAll()
+      const hashes = tokens.map(sha256)
+      const users = await findSessionUsers(context.db, hashes, context.now())
+      return hashes.map((hash) => users.get(hash) ?? null)
+    },
+    { batchScheduleFn: setImmediate, maxBatchSize: TOKENS_PER_QUERY },
+  )
+  return (token) => loader.load(token)
 }
 
 /** The push token goes too, so that a signed-out phone gets none of the account's alerts. */
