@@ -8,6 +8,7 @@ import { createSnapshots } from './0006-snapshots'
 import { createWatches } from './0007-watches'
 import { createNews } from './0008-news'
 import { createJobs } from './0009-jobs'
+import { createSources } from './0010-sources'
 import type { Engine, Migration } from './migration'
 
 // A released migration is never edited or renamed: add the next one.
@@ -21,6 +22,7 @@ const migrations: Record<string, Migration> = {
   '0007-watches': createWatches,
   '0008-news': createNews,
   '0009-jobs': createJobs,
+  '0010-sources': createSources,
 }
 
 export function migrationsFor(engine: Engine): Record<string, KyselyMigration> {

@@ -6,6 +6,7 @@ import type { JobsTables } from './jobs'
 import type { NewsTables } from './news'
 import type { PricesTables } from './prices'
 import type { SnapshotsTables } from './snapshots'
+import type { SourcesTables } from './sources'
 import type { WatchesTables } from './watches'
 
 /** Dates are `YYYY-MM-DD` text, instants are ISO text in UTC, and `*_minor` is whole minor units. */
@@ -17,4 +18,5 @@ export type Tables = AccountsTables &
   NewsTables &
   PricesTables &
   SnapshotsTables &
+  SourcesTables &
   WatchesTables
