@@ -70,6 +70,12 @@ export const setDetailSchema = setSummarySchema.extend({
 })
 export type SetDetail = z.infer<typeof setDetailSchema>
 
+export const openedSetSchema = setDetailSchema.extend({
+  /** Opening the set asked for a newer price, which should land within a minute or so. */
+  refreshPending: z.boolean(),
+})
+export type OpenedSetDetail = z.infer<typeof openedSetSchema>
+
 export const pricePointSchema = z.object({
   date: z.iso.date(),
   condition: marketConditionSchema,
@@ -129,14 +135,14 @@ export const setsApi = {
     path: '/sets/by-barcode/:code',
     summary: 'The sets that carry an EAN-13 or UPC-A',
     params: z.object({ code: z.string() }),
-    reply: listOf(setDetailSchema),
+    reply: listOf(openedSetSchema),
   },
   getSet: {
     method: 'GET',
     path: '/sets/:setNumber',
     summary: 'A set with its newest quotes and first reviews',
     params: setParamsSchema,
-    reply: setDetailSchema,
+    reply: openedSetSchema,
   },
   listSetReviews: {
     method: 'GET',

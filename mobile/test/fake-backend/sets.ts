@@ -34,6 +34,7 @@ export function fakeSet(fields = {}) {
     reviewsNextCursor: null,
     reviewAverage: null,
     reviewCount: 0,
+    refreshPending: false,
     updatedAt: '2026-01-01T00:00:00.000Z',
     ...fields,
   }

@@ -14,6 +14,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Badge, Card, Column, Row, Text } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
+import { useIsPriceUpdating } from '@/hooks/useSet'
 import { space } from '@/theme'
 
 /** Three cards fit a phone up to this many characters, as in "$341.20". */
@@ -56,6 +57,7 @@ export function PriceCards({
   partOut: PartOut | null
 }): ReactNode {
   const context = usePricingContext()
+  const isUpdating = useIsPriceUpdating(set.setNumber)
   const { fontScale } = useWindowDimensions()
   const cards = [
     { label: 'New', ...marketFigure(unitPrice(set, 'new', context), context.now) },
@@ -100,6 +102,11 @@ export function PriceCards({
             <Text variant="detail">Prices from {realSources.join(', ')}</Text>
           )}
         </Row>
+      )}
+      {isUpdating && (
+        <Text variant="detail" aria-live="polite">
+          Updating price…
+        </Text>
       )}
     </Column>
   )
