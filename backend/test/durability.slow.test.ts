@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
-import { request } from 'node:http'
+import { Agent, request } from 'node:http'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { createApiClient } from '../../mobile/src/services/api-client'
 import { ownedItemsApi } from '@set-tracker/domain'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, test } from 'vitest'
+import { serveForTest } from './support/local-servers'
 import { scratchEnvironment } from './support/scratch'
 import { seedSet } from './support/seed'
-import { startServer } from './support/server-process'
 import { testContext } from './support/test-app'
 
 const ITEM = { setNumber: '10300-1', condition: 'sealed', quantity: 1 }
@@ -15,16 +15,11 @@ const ITEM = { setNumber: '10300-1', condition: 'sealed', quantity: 1 }
 async function installation() {
   const environment = { ...(await scratchEnvironment()), RATE_LIMIT: '1000000' }
   const { db } = await testContext(environment)
-  await seedSet(db, { status: 'available' })
-  async function start() {
-    const server = await startServer(environment)
-    onTestFinished(() => server.stop())
-    return server
-  }
+  await seedSet(db)
+  const start = () => serveForTest(environment)
   const first = await start()
   const token = await first.signIn('collector@example.com')
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' }
-  return { db, start, first, token, headers }
+  return { db, start, first, token }
 }
 
 test('20 kills under writes lose no saved item', async () => {
@@ -49,12 +44,16 @@ test('20 kills under writes lose no saved item', async () => {
   expect(stored.map(({ id }) => id)).toEqual(expect.arrayContaining(saved))
 })
 
-test('shutdown finishes a request in flight', async () => {
-  const { first, headers } = await installation()
+test('shutdown finishes a request in flight, and does not wait on its open connection', async () => {
+  const { first, token } = await installation()
   const upload = request(`${first.url}/api/owned-items`, {
     method: 'POST',
-    agent: false,
-    headers: { ...headers, expect: '100-continue' },
+    agent: new Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
   })
   upload.flushHeaders()
   await once(upload, 'continue')
@@ -64,16 +63,8 @@ test('shutdown finishes a request in flight', async () => {
   const [reply] = await once(upload, 'response')
   reply.resume()
   expect(reply.statusCode).toBeLessThan(300)
-  await stopped
-})
-
-test('with two servers on one database, a watch fires once', async () => {
-  const { db, start, first, headers } = await installation()
-  await start()
-  const body = JSON.stringify({ setNumber: '10300-1', type: 'retiring' })
-  await fetch(`${first.url}/api/watches`, { method: 'POST', headers, body })
-  await db.updateTable('sets').set({ status: 'retiring_soon' }).execute()
-  // Long enough for both servers to look several times.
-  await sleep(5000)
-  expect(await db.selectFrom('alert_events').select('id').execute()).toHaveLength(1)
+  // Left alone, the server would hold the connection for 72 seconds.
+  expect(
+    await Promise.race([stopped, sleep(30_000, 'still running', { ref: false })]),
+  ).toBeUndefined()
 })

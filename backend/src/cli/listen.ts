@@ -3,6 +3,11 @@ import { OperatorError, reasonOf } from '../core/errors'
 
 /** Starts taking requests, and gives the server's address. */
 export async function listen(app: FastifyInstance, host: string, port: number): Promise<string> {
+  app.addHook('preClose', (done) => {
+    // A request in flight would otherwise leave its connection open, and hold up the exit.
+    app.server.keepAliveTimeout = 1
+    done()
+  })
   // A fault in a plugin surfaces here, so that it is not blamed on the address.
   await app.ready()
   try {

@@ -8,6 +8,8 @@ import { postgresDialect } from './postgres-dialect'
 import { sqliteDialect } from './sqlite-dialect'
 import type { Tables } from './tables'
 
+const POSTGRES_SILENCE_MS = 60_000
+
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>
 
@@ -17,17 +19,23 @@ export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'tracker.db')
 }
 
-/** Connects, and brings the schema up to date. */
-export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): Promise<Database> {
-  let db: Database | undefined
+function connect({ dataDir, databaseUrl }: DatabaseSettings, silenceMs: number): Database {
+  const dialect = databaseUrl
+    ? postgresDialect(databaseUrl, silenceMs)
+    : sqliteDialect(sqliteFile(dataDir))
+  return new Kysely<Tables>({ dialect })
+}
+
+/** Brings the schema up to date, and connects. */
+export async function openDatabase(settings: DatabaseSettings): Promise<Database> {
+  const { dataDir, databaseUrl } = settings
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 })
-    const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile(dataDir))
-    db = new Kysely<Tables>({ dialect })
-    await migrate(db, databaseUrl ? 'postgres' : 'sqlite')
-    return db
+    // A migration, or the wait for another server's, may take any time.
+    const patient = connect(settings, 0)
+    await migrate(patient, databaseUrl ? 'postgres' : 'sqlite').finally(() => patient.destroy())
+    return connect(settings, POSTGRES_SILENCE_MS)
   } catch (error) {
-    await db?.destroy()
     if (error instanceof OperatorError) throw error
     // DATABASE_URL may hold a password, so it is named and not shown.
     const place = databaseUrl ? 'at DATABASE_URL' : sqliteFile(dataDir)
