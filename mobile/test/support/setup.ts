@@ -3,7 +3,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 
 // The router's test library mocks Reanimated, and that mock lacks this hook.
 require('expo-router/testing-library')

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { localDate } from '@set-tracker/domain'
 import dayjs from 'dayjs'
 import X from 'lucide-react-native/icons/x'
@@ -22,16 +22,25 @@ export function DateField({ value, latest, onChange, ...field }: DateFieldProps)
   const [isPicking, setIsPicking] = useState(false)
   const shown = value ? dayjs(value).format('D MMMM YYYY') : 'Choose a date'
 
+  const picker = {
+    mode: 'date',
+    value: dayjs(value || latest).toDate(),
+    maximumDate: dayjs(latest).endOf('day').toDate(),
+    onValueChange: (_: unknown, date: Date) => onChange(localDate(date)),
+  } as const
+
   function togglePicker(): void {
     Keyboard.dismiss()
+    // As a component, Android's dialog would lose the tapped day whenever the form renders.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker)
     // The inline calendar opens with a day selected, and reports no tap on that day.
-    if (Platform.OS === 'ios' && !value && !isPicking) onChange(latest)
+    if (!value && !isPicking) onChange(latest)
     setIsPicking(!isPicking)
   }
 
-  function finish(date: string): void {
+  function clear(): void {
     setIsPicking(false)
-    onChange(date)
+    onChange('')
   }
 
   return (
@@ -46,23 +55,15 @@ export function DateField({ value, latest, onChange, ...field }: DateFieldProps)
           <Text color={value ? 'heading' : 'label'}>{shown}</Text>
         </Touchable>
         {value !== '' && (
-          <IconButton icon={X} label="Clear date" color="secondary" onPress={() => finish('')} />
+          <IconButton icon={X} label="Clear date" color="secondary" onPress={clear} />
         )}
       </Row>
       {isPicking && (
         <DateTimePicker
-          mode="date"
-          value={dayjs(value || latest).toDate()}
-          maximumDate={dayjs(latest).endOf('day').toDate()}
-          onDismiss={() => setIsPicking(false)}
-          {...(Platform.OS === 'ios'
-            ? {
-                display: 'inline',
-                themeVariant: 'dark',
-                accentColor: colors.accent,
-                onValueChange: (_, date) => onChange(localDate(date)),
-              }
-            : { onValueChange: (_, date) => finish(localDate(date)) })}
+          {...picker}
+          display="inline"
+          themeVariant="dark"
+          accentColor={colors.accent}
         />
       )}
     </Field>
