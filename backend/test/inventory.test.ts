@@ -1,4 +1,4 @@
-import { checkInventory } from '@set-tracker/domain'
+import { checkInventory, DAY_MS, MINUTE_MS } from '@set-tracker/domain'
 import { expect, test } from 'vitest'
 import { seedSet } from './support/seed'
 import { seedPartsList } from './support/seed-parts-list'
@@ -16,7 +16,7 @@ async function usedItem() {
     condition: 'used',
     quantity: 2,
   })
-  return { me, signIn, id: body.id, path: `/inventory/${body.id}` }
+  return { db, me, signIn, id: body.id, path: `/inventory/${body.id}` }
 }
 
 test('counts are absolute, kept within one copy, and only the parts named change', async () => {
@@ -24,6 +24,26 @@ test('counts are absolute, kept within one copy, and only the parts named change
   await me.put(path, { parts: [red('3001', 1), red('3001', 9), red('3002', 2), red('9999', 1)] })
   await me.put(path, { parts: [red('3002', -1)] })
   expect((await me.get(path)).body.parts).toEqual([red('3001', 4), red('3002', 0)])
+})
+
+test('for each part the count made last stands, whichever arrives last', async () => {
+  const { me, path } = await usedItem()
+  await me.put(path, { parts: [red('3001', 4), red('3002', 2)], editAgeMs: 5 * MINUTE_MS })
+  const { body } = await me.put(path, {
+    parts: [
+      { ...red('3001', 1), editAgeMs: 10 * MINUTE_MS },
+      { ...red('3002', 1), editAgeMs: MINUTE_MS },
+    ],
+  })
+  expect(body.parts).toEqual([red('3001', 4), red('3002', 1)])
+})
+
+test('a count stored with no time, as by an earlier release, gives way to any other', async () => {
+  const { db, me, id, path } = await usedItem()
+  const row = { owned_item_id: id, part_id: '3001', color: 'Red', found_qty: 4 }
+  await db.insertInto('inventory_progress').values(row).execute()
+  const { body } = await me.put(path, { parts: [red('3001', 1)], editAgeMs: 365 * DAY_MS })
+  expect(body.parts).toEqual([red('3001', 1)])
 })
 
 test('an item that a later edit brings back keeps its progress', async () => {

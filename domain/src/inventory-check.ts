@@ -12,7 +12,7 @@ export function clampFound(found: number, expected: number): number {
 }
 
 /** One count per part and colour, the last given. */
-export function mergeFoundParts(parts: readonly FoundPart[]): FoundPart[] {
+export function mergeFoundParts<Count extends FoundPart>(parts: readonly Count[]): Count[] {
   return [...new Map(parts.map((part) => [inventoryKey(part), part])).values()]
 }
 

@@ -9,6 +9,7 @@ import { createWatches } from './0007-watches'
 import { createNews } from './0008-news'
 import { createJobs } from './0009-jobs'
 import { createSources } from './0010-sources'
+import { addCountTimes } from './0014-count-times'
 import type { Engine, Migration } from './migration'
 
 // A released migration is never edited or renamed: add the next one.
@@ -23,6 +24,7 @@ const migrations: Record<string, Migration> = {
   '0008-news': createNews,
   '0009-jobs': createJobs,
   '0010-sources': createSources,
+  '0014-count-times': addCountTimes,
 }
 
 export function migrationsFor(engine: Engine): Record<string, KyselyMigration> {

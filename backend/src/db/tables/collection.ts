@@ -24,6 +24,10 @@ export interface InventoryProgressRow {
   part_id: string
   color: string
   found_qty: number
+  /** When the standing count was made, and by which edit, as for an item. */
+  updated_at: string
+  last_device_id: string | null
+  last_sequence: number | null
 }
 
 export interface CollectionTables {
