@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { ownedItemsApi } from '@set-tracker/domain'
+import { DAY_MS, healthApi, inventoryApi, MINUTE_MS, ownedItemsApi } from '@set-tracker/domain'
 import { act, cleanupAsync, screen } from 'expo-router/testing-library'
 import { randomUUID } from 'node:crypto'
-import { addItems, clearDevice, deleteItem, updateItem } from '@/services/collection'
+import { addItems, deleteItem, updateItem } from '@/services/collection'
 import { cachedItems } from '@/services/collection-cache'
 import { deviceStorage } from '@/services/device-storage'
+import { clearDevice } from '@/services/session'
 import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
 import { TOKEN } from './fake-backend'
@@ -112,6 +113,53 @@ test('the queue survives a 401, and only its own account sends it', async () => 
   expect(backend.ownedItems.at(-1).notes).toBe('Mine')
 })
 
+test.each([
+  ['set back a day', -DAY_MS, 0],
+  ['set forward ten minutes', 10 * MINUTE_MS, 0],
+  ['left alone while the phone sleeps for a day', DAY_MS, DAY_MS],
+])('a waiting edit keeps its age when the clock is %s', async (_, jump, timeAsleep) => {
+  let clockError = 0
+  backend.serve(healthApi.getTime, () => ({ now: new Date(Date.now() - clockError).toISOString() }))
+  await openApp()
+  await pass(1000)
+  backend.failure = 'network'
+  await add()
+  await pass(MINUTE_MS)
+  jest.setSystemTime(Date.now() + jump)
+  clockError = jump - timeAsleep
+  await restart()
+
+  backend.failure = null
+  await pass(5000)
+  const [{ body }] = backend.requestsTo(ownedItemsApi.createOwnedItem)
+  expect(body.editAgeMs).toBeGreaterThanOrEqual(MINUTE_MS + timeAsleep)
+  expect(body.editAgeMs).toBeLessThan(MINUTE_MS + timeAsleep + 10_000)
+})
+
+test('a queue in the first format is still sent', async () => {
+  const { id: itemId } = backend.own()
+  const part = { partId: '3001', color: 'Red', foundQty: 2 }
+  const stamp = { itemId, madeAt: Date.now() - DAY_MS, refusal: null }
+  const edits = [
+    {
+      ...stamp,
+      sequence: 1,
+      kind: 'update',
+      fields: { ...BOX, notes: 'Old' },
+      set: backend.sets[0],
+    },
+    { ...stamp, sequence: 2, kind: 'count', parts: [part] },
+  ]
+  const queue = { version: 1, deviceId: randomUUID(), nextSequence: 3, edits }
+  await AsyncStorage.setItem(`edits:${backend.user.id}`, JSON.stringify(queue))
+  await openApp()
+  await pass(1000)
+  expect(backend.ownedItems).toMatchObject([{ notes: 'Old' }])
+  const [{ body }] = backend.requestsTo(inventoryApi.saveInventoryProgress)
+  expect(body).toMatchObject({ deviceId: queue.deviceId, parts: [part] })
+  expect(body.parts[0].editAgeMs / DAY_MS).toBeCloseTo(1)
+})
+
 test('clearing the device leaves nothing of the account', async () => {
   backend.own()
   await openApp()
@@ -123,17 +171,43 @@ test('clearing the device leaves nothing of the account', async () => {
   expect(queued()).toEqual([])
 })
 
-test('a full device drops the catalogue to keep an edit', async () => {
-  backend.own()
+/** From now on the store takes `spare` more characters than it holds, as a full phone would. */
+function limitStore(spare) {
+  const sizeOf = (values) => Object.values(values).join('').length
+  const limit = sizeOf(AsyncStorage.__INTERNAL_MOCK_STORAGE__) + spare
+  AsyncStorage.setItem.mockImplementation(async (key, value) => {
+    if (sizeOf({ ...AsyncStorage.__INTERNAL_MOCK_STORAGE__, [key]: value }) > limit) {
+      throw new Error('database or disk is full')
+    }
+    await AsyncStorage.multiSet([[key, value]])
+  })
+}
+afterEach(() => limitStore(Infinity))
+
+test('a full device drops the catalogue, then the cached collection, and never an edit', async () => {
+  for (let count = 0; count < 10; count++) backend.own()
   await openApp()
   await pass(1000)
-  await deviceStorage.setItem('cache:set', '{}')
+  await deviceStorage.setItem('cache:set', JSON.stringify('x'.repeat(3000)))
+  await deviceStorage.setItem('scan-tray', '{}')
   backend.failure = 'network'
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'))
-  const id = await add()
-  expect(await deviceStorage.getItem(`edits:${backend.user.id}`)).toContain(id)
+  limitStore(0)
+  const ids = [await add()]
   expect(await deviceStorage.getItem('cache:set')).toBeNull()
   expect(await deviceStorage.getItem('cache:owned-items')).not.toBeNull()
+
+  const addUntilRefused = async () => {
+    for (;;) {
+      const id = randomUUID()
+      await addItems([{ id, fields: BOX, set: backend.sets[0] }])
+      ids.push(id)
+    }
+  }
+  await act(() => expect(addUntilRefused()).rejects.toThrow('Free some space'))
+  expect(await deviceStorage.getItem('cache:owned-items')).toBeNull()
+  expect(await deviceStorage.getItem('scan-tray')).toBe('{}')
+  await restart()
+  expect(queued().map(({ itemId }) => itemId)).toEqual(ids)
 })
 
 test('5,000 items are stored in values under 1 MB, and a failed write keeps the old ones', async () => {
@@ -145,7 +219,7 @@ test('5,000 items are stored in values under 1 MB, and a failed write keeps the 
   )
   expect(Math.max(...sizes)).toBeLessThan(1_000_000)
 
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'))
+  limitStore(500_000)
   await expect(deviceStorage.setItem('large', ` ${text}`)).rejects.toThrow()
   expect((await deviceStorage.getItem('large')) === text).toBe(true)
   await deviceStorage.removeItem('large')

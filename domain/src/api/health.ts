@@ -13,4 +13,10 @@ export const healthApi = {
       sampleAccount: z.string().optional(),
     }),
   },
+  getTime: {
+    method: 'GET',
+    path: '/time',
+    summary: "The server's clock, by which a device notices that its own was changed",
+    reply: z.object({ now: z.iso.datetime() }),
+  },
 } as const satisfies Record<string, Endpoint>

@@ -3,23 +3,17 @@ import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
 import { callApi } from './api'
 import { cancelRefresh, recordReceipt } from './collection-cache'
-import { deviceStorage, removeAllExcept } from './device-storage'
+import { readClock } from './device-clock'
+import { deviceStorage } from './device-storage'
 import { EditQueue } from './edit-queue'
 import { queryClient } from './query-client'
 import { restoreQueries } from './saved-queries'
-import { COLLECTION_CACHE_KEY, EDITS_KEY_PREFIX, SESSION_KEY } from './storage-keys'
+import { EDITS_KEY_PREFIX } from './storage-keys'
 
 let account: { userId: string; queue: Promise<EditQueue> } | null = null
 
-/** On a full device the catalogue gives way to edits, and then the cached collection does. */
-async function writeEdits(key: string, text: string): Promise<void> {
-  const write = (): Promise<void> => deviceStorage.setItem(key, text)
-  await write()
-    .catch(() => removeAllExcept([SESSION_KEY, EDITS_KEY_PREFIX, COLLECTION_CACHE_KEY]).then(write))
-    .catch(() => removeAllExcept([SESSION_KEY, EDITS_KEY_PREFIX]).then(write))
-    .catch(() => {
-      throw new Error('This could not be saved on your device. Free some space and try again.')
-    })
+function refuseForLackOfSpace(): never {
+  throw new Error('This could not be saved on your device. Free some space and try again.')
 }
 
 async function open(userId: string): Promise<EditQueue> {
@@ -28,12 +22,12 @@ async function open(userId: string): Promise<EditQueue> {
   const isCurrent = (): boolean => useSessionStore.getState().user?.id === userId
   return EditQueue.open({
     read: () => deviceStorage.getItem(key),
-    write: (text) => writeEdits(key, text),
+    write: (text) => deviceStorage.setItem(key, text).catch(refuseForLackOfSpace),
     callApi: (...call) =>
       isCurrent() && useSessionStore.getState().token !== null
         ? callApi(...call)
         : Promise.reject(new Error('Signed out')),
-    now: () => Date.now(),
+    now: readClock,
     newId: randomUUID,
     onChange: (edits) => useSyncStore.setState({ edits }),
     onReceipt: recordReceipt,

@@ -5,7 +5,7 @@ import { type CallApi, createApiClient } from './api-client'
 import { ApiError, isUnreachable } from './api-error'
 
 // The web build is served by the API's own server.
-const baseUrl = (Constants.expoConfig?.extra?.apiUrl as string | undefined) ?? '/api'
+export const baseUrl = (Constants.expoConfig?.extra?.apiUrl as string | undefined) ?? '/api'
 
 const currentToken = (): string | null => useSessionStore.getState().token
 const client = createApiClient(baseUrl, currentToken)

@@ -1,4 +1,4 @@
-import type { FoundPart, OwnedItem } from '@set-tracker/domain'
+import { type FoundPart, inventoryKey, type OwnedItem } from '@set-tracker/domain'
 import { toast } from 'sonner-native'
 import type { Edit } from './edits'
 import { queryClient } from './query-client'
@@ -18,12 +18,23 @@ function withItem(items: OwnedItem[], saved: OwnedItem): OwnedItem[] {
   return index < 0 ? [...items, saved] : items.map((item, at) => (at === index ? saved : item))
 }
 
+function tellOfLostCounts(sent: readonly FoundPart[], standing: readonly FoundPart[]): void {
+  const counts = new Map(standing.map((part) => [inventoryKey(part), part.foundQty]))
+  const isLost = (part: FoundPart): boolean =>
+    (counts.get(inventoryKey(part)) ?? part.foundQty) !== part.foundQty
+  if (sent.some(isLost)) {
+    toast.info('Some parts were counted elsewhere', { description: 'The later counts stand.' })
+  }
+}
+
 /** Moves what the server answered into the cache, and onto the device. */
-export async function recordReceipt({ itemId }: Edit, receipt: Receipt): Promise<void> {
+export async function recordReceipt(edit: Edit, receipt: Receipt): Promise<void> {
+  const { itemId } = edit
   // A read that began before the edit would undo it on screen.
   const queryKey = receipt.kind === 'counted' ? foundPartsKey(itemId) : ownedItemsKey
   await queryClient.cancelQueries({ queryKey })
   if (receipt.kind === 'counted') {
+    if (edit.kind === 'count') tellOfLostCounts(edit.parts, receipt.parts)
     queryClient.setQueryData<FoundPart[]>(queryKey, receipt.parts)
     return saveQueries(queryKey)
   }

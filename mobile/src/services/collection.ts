@@ -1,11 +1,9 @@
 import type { FoundPart, OwnedItemFields, SetSummary } from '@set-tracker/domain'
 import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
-import { closeAccountData, openAccountData } from './account-data'
+import { openAccountData } from './account-data'
 import { cachedItems } from './collection-cache'
-import { deviceStorage, removeAllExcept } from './device-storage'
 import { applyEdits, type Change } from './edits'
-import { EDITS_KEY_PREFIX, SESSION_KEY } from './storage-keys'
 
 /** How long a form waits for the server before its edit is left in the queue. */
 const FORM_PATIENCE_MS = 3000
@@ -59,13 +57,4 @@ export async function saveFoundParts(itemId: string, parts: FoundPart[]): Promis
 
 export function useUnsentCount(): number {
   return useSyncStore(({ edits }) => edits.length)
-}
-
-/** Ends the session and removes the account's data. Edits left by other accounts stay theirs. */
-export async function clearDevice(): Promise<void> {
-  const { user } = useSessionStore.getState()
-  useSessionStore.setState({ token: null, user: null })
-  closeAccountData()
-  if (user) await deviceStorage.removeItem(EDITS_KEY_PREFIX + user.id)
-  await removeAllExcept([SESSION_KEY, EDITS_KEY_PREFIX])
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { CACHE_KEY_PREFIX, COLLECTION_CACHE_KEY } from './storage-keys'
 
 /** At three bytes a character this stays under 1 MB. Android cannot read a value of about 2 MB. */
 const CHUNK_LENGTH = 300_000
@@ -61,20 +62,41 @@ async function write(key: string, value: string): Promise<void> {
   await removeKeys(oldKeys)
 }
 
+async function removeMatching(isUnwanted: (key: string) => boolean): Promise<void> {
+  await removeKeys((await AsyncStorage.getAllKeys()).filter(isUnwanted))
+}
+
+/** By its prefix, so that chunks left by a crash go too. */
+function remove(key: string): Promise<void> {
+  return removeMatching((each) => each === key || each.startsWith(`${key}#`))
+}
+
+const isCache = (key: string): boolean => key.startsWith(CACHE_KEY_PREFIX)
+const isCatalogue = (key: string): boolean => isCache(key) && !key.startsWith(COLLECTION_CACHE_KEY)
+
+/**
+ * On a full device the catalogue gives way, and then the cached collection does, since both can be
+ * fetched again. Catalogue data pushes out only its own older copy.
+ */
+function writeMakingRoom(key: string, value: string): Promise<void> {
+  const again = (): Promise<void> => write(key, value)
+  if (isCatalogue(key)) return again().catch(() => remove(key).then(again))
+  return again()
+    .catch(() => removeMatching(isCatalogue).then(again))
+    .catch(() => removeMatching(isCache).then(again))
+}
+
 /** The device's store, for JSON text of any size. */
 export const deviceStorage = {
   getItem: (key: string): Promise<string | null> => inTurn(() => read(key)),
-  setItem: (key: string, value: string): Promise<void> => inTurn(() => write(key, value)),
-  removeItem: (key: string): Promise<void> =>
-    inTurn(async () => removeKeys([key, ...chunkKeysIn(await AsyncStorage.getItem(key))])),
+  setItem: (key: string, value: string): Promise<void> => inTurn(() => writeMakingRoom(key, value)),
+  removeItem: (key: string): Promise<void> => inTurn(() => remove(key)),
 }
 
 /** Removes every value but those whose keys start with one of `keptPrefixes`. */
 export function removeAllExcept(keptPrefixes: readonly string[]): Promise<void> {
   const isKept = (key: string): boolean => keptPrefixes.some((prefix) => key.startsWith(prefix))
-  return inTurn(async () =>
-    removeKeys((await AsyncStorage.getAllKeys()).filter((key) => !isKept(key))),
-  )
+  return inTurn(() => removeMatching((key) => !isKept(key)))
 }
 
 export async function keysStartingWith(prefix: string): Promise<string[]> {

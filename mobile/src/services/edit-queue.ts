@@ -1,23 +1,25 @@
 import type { CallApi } from './api-client'
 import type { ApiError } from './api-error'
-import { appendEdit, type Change, type Edit, nextToSend, parkEdit, withoutEdit } from './edits'
+import { checkClock, isSameClock, type Moment, onCurrentClock } from './device-clock'
+import {
+  appendEdit,
+  type Change,
+  type Edit,
+  nextToSend,
+  parkEdit,
+  redateEdit,
+  toEdit,
+  withoutEdit,
+} from './edits'
+import { emptyQueue, parseQueue, type QueueState } from './queue-state'
 import { type Receipt, sendEdit } from './send-edit'
-
-const FORMAT_VERSION = 1
-
-interface QueueState {
-  version: number
-  deviceId: string
-  nextSequence: number
-  edits: Edit[]
-}
 
 /** What the queue needs from the device, so that it runs unchanged against a real server in tests. */
 export interface QueueHost {
   read: () => Promise<string | null>
   write: (text: string) => Promise<void>
   callApi: CallApi
-  now: () => number
+  now: () => Moment
   newId: () => string
   onChange: (edits: Edit[]) => void
   /** Runs before the edit leaves the queue, so that it never drops out of view. */
@@ -39,26 +41,20 @@ export class EditQueue {
 
   static async open(host: QueueHost): Promise<EditQueue> {
     const text = await host.read()
-    const state: QueueState =
-      text === null
-        ? { version: FORMAT_VERSION, deviceId: host.newId(), nextSequence: 1, edits: [] }
-        : (JSON.parse(text) as QueueState)
-    if (state.version !== FORMAT_VERSION) {
-      throw new Error('This device holds edits from a newer version. Update the app.')
-    }
+    const state = text === null ? emptyQueue(host.newId()) : parseQueue(text)
     host.onChange(state.edits)
     return new EditQueue(host, state)
   }
 
   /** Resolves once the changes are on disk, with their numbers. */
   async add(changes: readonly Change[]): Promise<number[]> {
-    const madeAt = this.host.now()
+    const moment = this.host.now()
     const sequences: number[] = []
     await this.commit((state) => {
       let { edits, nextSequence } = state
       for (const change of changes) {
         sequences.push(nextSequence)
-        edits = appendEdit(edits, { ...change, sequence: nextSequence++, madeAt, refusal: null })
+        edits = appendEdit(edits, toEdit(change, nextSequence++, moment))
       }
       return { ...state, edits, nextSequence }
     })
@@ -94,11 +90,27 @@ export class EditQueue {
     this.isClosed = true
   }
 
+  /** Moves the waiting edits' times along with the device's clock, if that has been changed. */
+  private async followClock(): Promise<void> {
+    const { callApi, now } = this.host
+    const previous = this.state.lastClockCheck
+    if (previous && isSameClock(previous, now())) return
+    const latest = await checkClock(callApi, now)
+    const redate = (moment: Moment): Moment => onCurrentClock(moment, previous, latest)
+    await this.commit((state) => ({
+      ...state,
+      lastClockCheck: latest,
+      edits: state.edits.map((edit) => redateEdit(edit, redate)),
+    }))
+  }
+
   private async sendAll(): Promise<void> {
     const { host } = this
-    for (let edit; !this.isClosed && (edit = nextToSend(this.state.edits));) {
-      const sent = edit
-      const delivery = await sendEdit(host.callApi, sent, this.state.deviceId, host.now())
+    while (!this.isClosed) {
+      await this.followClock()
+      const sent = nextToSend(this.state.edits)
+      if (!sent) return
+      const delivery = await sendEdit(host.callApi, sent, this.state.deviceId, host.now().madeAt)
       if (delivery.kind === 'retry' || this.isClosed) return
       if (delivery.kind === 'refused') {
         await this.refuse(sent, delivery.error)

@@ -5,20 +5,36 @@ import {
   type OwnedItemFields,
   type SetSummary,
 } from '@set-tracker/domain'
+import type { Moment } from './device-clock'
 
 /** A save carries the whole item, so that the last write stands as its author saw it. */
-export type Change = { itemId: string } & (
+export type Change<Count = FoundPart> = { itemId: string } & (
   | { kind: 'create' | 'update'; fields: OwnedItemFields; set: SetSummary }
   | { kind: 'delete' }
-  | { kind: 'count'; parts: FoundPart[] }
+  | { kind: 'count'; parts: Count[] }
 )
 
-export type Edit = Change & {
-  sequence: number
-  /** By the device's clock. Only the time since then is sent. */
-  madeAt: number
-  /** The server's message, for an edit that is parked. */
-  refusal: string | null
+/** Counts merge into one edit, so each keeps the moment at which it was made. */
+type DatedCount = FoundPart & Moment
+
+/** Only the time since its moment is sent. */
+export type Edit = Change<DatedCount> &
+  Moment & {
+    sequence: number
+    /** The server's message, for an edit that is parked. */
+    refusal: string | null
+  }
+
+export function toEdit(change: Change, sequence: number, moment: Moment): Edit {
+  const stamp = { ...moment, sequence, refusal: null }
+  if (change.kind !== 'count') return { ...change, ...stamp }
+  return { ...change, ...stamp, parts: change.parts.map((part) => ({ ...part, ...moment })) }
+}
+
+export function redateEdit(edit: Edit, redate: (moment: Moment) => Moment): Edit {
+  if (edit.kind !== 'count') return { ...edit, ...redate(edit) }
+  const parts = edit.parts.map((part) => ({ ...part, ...redate(part) }))
+  return { ...edit, ...redate(edit), parts }
 }
 
 export type CollectionItem = OwnedItem & { isWaiting: boolean; refusal: string | null }
@@ -57,7 +73,7 @@ export function applyEdits(
   return [...shown.values()]
 }
 
-export function unsentCounts(edits: readonly Edit[], itemId: string): FoundPart[] {
+export function unsentCounts(edits: readonly Edit[], itemId: string): DatedCount[] {
   return edits.flatMap((edit) =>
     edit.kind === 'count' && edit.itemId === itemId ? edit.parts : [],
   )

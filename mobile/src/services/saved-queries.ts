@@ -1,13 +1,8 @@
 import { dehydrate, type DehydratedState, hydrate, type QueryKey } from '@tanstack/react-query'
 import { useSessionStore } from '@/stores/session'
-import { deviceStorage, keysStartingWith, removeAllExcept } from './device-storage'
+import { deviceStorage, keysStartingWith } from './device-storage'
 import { queryClient } from './query-client'
-import {
-  CACHE_KEY_PREFIX,
-  COLLECTION_CACHE_KEY,
-  EDITS_KEY_PREFIX,
-  SESSION_KEY,
-} from './storage-keys'
+import { CACHE_KEY_PREFIX } from './storage-keys'
 
 const FORMAT_VERSION = 1
 const SAVE_DELAY_MS = 300
@@ -50,20 +45,12 @@ function serialise(storageKey: string, userId: string): string {
   return JSON.stringify(saved)
 }
 
-/** Never rejects. On a full device the collection pushes out the rest, which is fetched again. */
+/** Never rejects: what a full device cannot keep is fetched again. */
 export async function saveQueries(queryKey: QueryKey): Promise<void> {
   const storageKey = storageKeyOf(queryKey)
   const { user } = useSessionStore.getState()
   if (!user) return
-  const text = serialise(storageKey, user.id)
-  const makeRoom = (): Promise<void> =>
-    storageKey === COLLECTION_CACHE_KEY
-      ? removeAllExcept([SESSION_KEY, EDITS_KEY_PREFIX])
-      : deviceStorage.removeItem(storageKey)
-  await deviceStorage
-    .setItem(storageKey, text)
-    .catch(() => makeRoom().then(() => deviceStorage.setItem(storageKey, text)))
-    .catch(() => undefined)
+  await deviceStorage.setItem(storageKey, serialise(storageKey, user.id)).catch(() => undefined)
 }
 
 async function restore(storageKey: string, userId: string): Promise<void> {

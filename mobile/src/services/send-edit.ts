@@ -1,6 +1,7 @@
 import { type FoundPart, inventoryApi, type OwnedItem, ownedItemsApi } from '@set-tracker/domain'
 import type { CallApi } from './api-client'
 import { ApiError, isUnreachable } from './api-error'
+import type { Moment } from './device-clock'
 import type { Edit } from './edits'
 
 export type Receipt =
@@ -12,8 +13,9 @@ export type Receipt =
 export type Delivery = Receipt | { kind: 'refused'; error: ApiError } | { kind: 'retry' }
 
 async function call(callApi: CallApi, edit: Edit, deviceId: string, now: number): Promise<Receipt> {
-  const { itemId: id, sequence, madeAt } = edit
-  const stamp = { deviceId, sequence, editAgeMs: Math.max(now - madeAt, 0) }
+  const { itemId: id, sequence } = edit
+  const ageOf = ({ madeAt }: Moment): number => Math.max(now - madeAt, 0)
+  const stamp = { deviceId, sequence, editAgeMs: ageOf(edit) }
   switch (edit.kind) {
     case 'create':
       return {
@@ -34,9 +36,13 @@ async function call(callApi: CallApi, edit: Edit, deviceId: string, now: number)
       await callApi(ownedItemsApi.deleteOwnedItem, { params: { id }, query: stamp })
       return { kind: 'gone' }
     case 'count': {
+      const counts = edit.parts.map((count) => {
+        const { partId, color, foundQty } = count
+        return { partId, color, foundQty, editAgeMs: ageOf(count) }
+      })
       const { parts } = await callApi(inventoryApi.saveInventoryProgress, {
         params: { ownedItemId: id },
-        body: { parts: edit.parts },
+        body: { ...stamp, parts: counts },
       })
       return { kind: 'counted', parts }
     }

@@ -1,13 +1,13 @@
-import { accountApi } from '@set-tracker/domain'
+import { MINUTE_MS } from '@set-tracker/domain'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
 import { closeAccountData, openAccountData } from './account-data'
-import { callApi } from './api'
 import { isUnreachable } from './api-error'
 import { queryClient } from './query-client'
 import { startSavingQueries } from './saved-queries'
+import { finishSignOuts, refreshUser } from './session'
 
 const RETRY_EVERY_MS = 5000
 
@@ -19,9 +19,13 @@ async function sendEdits(): Promise<void> {
 /** Sends what waits, and asks whether a lost server is back. A failure waits for the next round. */
 function catchUp(): void {
   sendEdits().catch(() => undefined)
-  if (useSyncStore.getState().isOffline && useSessionStore.getState().token !== null) {
-    callApi(accountApi.getMe, {}).catch(() => undefined)
-  }
+  void finishSignOuts()
+  if (useSyncStore.getState().isOffline) void refreshUser()
+}
+
+function onForeground(): void {
+  catchUp()
+  void refreshUser()
 }
 
 function onBackOnline(): void {
@@ -34,22 +38,27 @@ function onBackOnline(): void {
 
 /** Keeps the device and the server in step while the app is open. Returns the function that stops it. */
 export function startSync(): () => void {
-  const timer = setInterval(catchUp, RETRY_EVERY_MS)
+  const timers = [
+    setInterval(catchUp, RETRY_EVERY_MS),
+    setInterval(() => void refreshUser(), MINUTE_MS),
+  ]
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active')
-    if (state === 'active') catchUp()
+    if (state === 'active') onForeground()
   })
   const stops = [
     startSavingQueries(),
     onlineManager.subscribe(catchUp),
-    useSessionStore.subscribe(catchUp),
+    useSessionStore.subscribe((session, before) => {
+      if (session.token !== before.token || session.user?.id !== before.user?.id) catchUp()
+    }),
     useSyncStore.subscribe((sync, before) => {
       if (before.isOffline && !sync.isOffline) onBackOnline()
     }),
   ]
-  catchUp()
+  onForeground()
   return () => {
-    clearInterval(timer)
+    timers.forEach((timer) => clearInterval(timer))
     appState.remove()
     for (const stop of stops) stop()
     closeAccountData()

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, cleanupAsync, renderRouter } from 'expo-router/testing-library'
+import { removeAllExcept } from '@/services/device-storage'
 import { queryClient } from '@/services/query-client'
 import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
@@ -17,7 +17,8 @@ afterEach(async () => {
   await cleanupAsync()
   queryClient.clear()
   useSyncStore.setState(useSyncStore.getInitialState())
-  await AsyncStorage.clear()
+  useSessionStore.setState(useSessionStore.getInitialState())
+  await removeAllExcept([])
 })
 
 /** Starts the whole app at an address. The router's test library turns on fake timers. */

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { deviceStorage } from '@/services/device-storage'
-import { useSessionStore } from '@/stores/session'
+import { forgetWithAccount } from '@/stores/session'
 import type { Box } from './tray'
 
 export interface Tray {
@@ -16,29 +16,21 @@ export interface Tray {
 
 const EMPTY_TRAY: Tray = { isScanningMany: false, boxes: [], condition: 'sealed', prices: {} }
 
-export const useTrayStore = create<{ ownerId: string | null; tray: Tray }>()(
-  persist(() => ({ ownerId: null as string | null, tray: EMPTY_TRAY }), {
+export const useTrayStore = create<{ tray: Tray }>()(
+  persist(() => ({ tray: EMPTY_TRAY }), {
     name: 'scan-tray',
     version: 1,
     storage: createJSONStorage(() => deviceStorage),
   }),
 )
-
-useSessionStore.subscribe((session, before) => {
-  if (before.user && !session.user) useTrayStore.setState({ ownerId: null, tray: EMPTY_TRAY })
-})
+forgetWithAccount(useTrayStore)
 
 export function useTray(): Tray {
-  const userId = useSessionStore((session) => session.user?.id)
-  return useTrayStore(({ ownerId, tray }) => (ownerId === userId ? tray : EMPTY_TRAY))
+  return useTrayStore(({ tray }) => tray)
 }
 
 export function changeTray(change: (tray: Tray) => Partial<Tray>): void {
-  const userId = useSessionStore.getState().user?.id ?? null
-  useTrayStore.setState(({ ownerId, tray }) => {
-    const own = ownerId === userId ? tray : EMPTY_TRAY
-    return { ownerId: userId, tray: { ...own, ...change(own) } }
-  })
+  useTrayStore.setState(({ tray }) => ({ tray: { ...tray, ...change(tray) } }))
 }
 
 export function addBox(set: SetSummary): void {

@@ -14,6 +14,7 @@ export default function accountRoutes(backend) {
   backend.signInCode = '123456'
 
   backend.serve(healthApi.getHealth, () => ({ status: 'ok' }))
+  backend.serve(healthApi.getTime, () => ({ now: new Date().toISOString() }))
   backend.serve(accountApi.requestCode, () => ({ delivery: 'email' }))
   backend.serve(accountApi.verifyCode, ({ body }) => {
     if (body.code !== backend.signInCode)

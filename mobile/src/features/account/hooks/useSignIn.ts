@@ -1,7 +1,7 @@
 import { accountApi, type EndpointReply, healthApi } from '@set-tracker/domain'
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query'
 import { callApi } from '@/services/api'
-import { useSessionStore } from '@/stores/session'
+import { signIn } from '@/services/session'
 
 export type SentCode = EndpointReply<typeof accountApi.requestCode> & { email: string }
 
@@ -15,12 +15,7 @@ export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
 }
 
 export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
-  return useMutation({
-    mutationFn: async (code) => {
-      const session = await callApi(accountApi.verifyCode, { body: { email, code } })
-      useSessionStore.setState(session)
-    },
-  })
+  return useMutation({ mutationFn: (code) => signIn(email, code) })
 }
 
 /** The address that holds the sample collection, on a server with sample data. */

@@ -2,6 +2,7 @@ import type { GroupBy, HistoryRange, SortBy } from '@set-tracker/domain'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { deviceStorage } from '@/services/device-storage'
+import { forgetWithAccount } from '@/stores/session'
 
 interface PortfolioChoices {
   groupBy: GroupBy
@@ -17,3 +18,4 @@ export const usePortfolioChoices = create<PortfolioChoices>()(
     storage: createJSONStorage(() => deviceStorage),
   }),
 )
+forgetWithAccount(usePortfolioChoices)
