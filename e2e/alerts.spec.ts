@@ -7,7 +7,7 @@ const ARRIVAL = { timeout: 10_000 }
 async function watchFromSetDetail(page, subject) {
   await page.goto('/sets/10300-1')
   await page.getByRole('button', { name: `Watch for ${subject}` }).click()
-  await expect(page.getByRole('button', { name: `Watching for ${subject}` })).toBeVisible()
+  await expect(page.getByRole('button', { name: `Watching ${subject}` })).toBeVisible()
 }
 
 const editSet = (db, columns) => db.updateTable('sets').set(columns).execute()

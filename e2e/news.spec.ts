@@ -32,4 +32,5 @@ test('the rumour filter leaves only rumours, newest first', async ({ page, signI
     'Rumour: a new space base',
     'A castle may return',
   ])
+  await expect(articles.first()).toHaveAttribute('href', 'https://news.test/1')
 })

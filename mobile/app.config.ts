@@ -17,11 +17,17 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The device's store holds the session token.
     allowBackup: false,
+    // Expo's template and libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     './plugins/with-storage-size',
     [
       'expo-image-picker',

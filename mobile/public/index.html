@@ -23,8 +23,17 @@
         scrollbar-width: thin;
       }
       :focus-visible {
-        outline: 2px solid #0ea5e9;
+        outline: 2px solid #f1f5f9;
+        outline-offset: 1px;
+      }
+      :is(input, textarea):focus-visible {
+        outline-color: #0ea5e9;
         outline-offset: -1px;
+      }
+      /* A switch's invisible input reaches past its track, to fit a thumb. */
+      input[role='switch'] {
+        min-height: 44px;
+        margin-block: auto;
       }
     </style>
   </head>

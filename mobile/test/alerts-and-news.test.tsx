@@ -48,7 +48,7 @@ describe('alerts', () => {
     jest.spyOn(pushGateway, 'requestPermission').mockResolvedValue(false)
     await openApp('/sets/10300-1')
     await press('Watch for retirement')
-    expect(await screen.findByText('Watching for retirement')).toBeOnTheScreen()
+    expect(await screen.findByText('Watching retirement')).toBeOnTheScreen()
     expect(backend.watches).toMatchObject([{ type: 'retiring', state: 'active' }])
   })
 

@@ -7,6 +7,7 @@ import { backend, openApp } from './support/open-app'
 const NAME = 'Back to the Future Time Machine'
 const press = async (text) => fireEvent.press(await screen.findByText(text))
 const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen()
+const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds))
 const card = (label) => within(screen.getByLabelText(`${label} price`))
 const review = (id, text) => ({
   id,
@@ -66,6 +67,17 @@ describe('Set Detail', () => {
     expect(app.getPathname()).toBe(`/items/${id}`)
   })
 
+  test('offers a choice between several purchases', async () => {
+    backend.own({ quantity: 2, purchasePrice: 150 })
+    const { id } = backend.own({ condition: 'used', quantity: 1, purchasePrice: 90 })
+    const app = await openApp('/sets/10300-1')
+    await press('You own 3, from 2 purchases')
+    await see('Sealed × 2, paid $150.00 each')
+    await press('Used × 1, paid $90.00')
+    await act(async () => {})
+    expect(app.getPathname()).toBe(`/items/${id}`)
+  })
+
   test('explains a set that is not in the catalogue', async () => {
     await openApp('/sets/1-1')
     await see('That set is not in the catalogue.')
@@ -95,6 +107,18 @@ describe('Explore', () => {
     await press(NAME)
     await see('Reviews, watches and parts need a connection.')
     expect(card('New').getByText('$200.00')).toBeOnTheScreen()
+  })
+
+  test('a slow server does not hold up the sets on the device', async () => {
+    await openApp('/explore')
+    await see(NAME)
+    backend.delayMs = 8000
+    type('time machine')
+    await pass(300)
+    await pass(1500)
+    expect(screen.getByText('1 set saved on this device')).toBeOnTheScreen()
+    await pass(7000)
+    expect(screen.getByText('1 set')).toBeOnTheScreen()
   })
 
   test('a search from Scan replaces the last one, every time', async () => {

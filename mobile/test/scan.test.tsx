@@ -139,8 +139,8 @@ test('Scan many counts copies, undoes, and keeps an unknown box until it is name
   expect(screen.getByText('$400.00')).toBeOnTheScreen()
 
   await press('Review and add')
-  expect(screen.getByText('10300-1 × 2')).toBeOnTheScreen()
-  await press('Choose its set')
+  expect(screen.getAllByText('10300-1 × 2')).toHaveLength(2)
+  await press('Find set')
   fireEvent.changeText(screen.getByLabelText('Set name or number'), 'Falcon')
   await press(/Millennium Falcon/)
   fireEvent.press(screen.getByRole('radio', { name: 'Built' }))
@@ -150,6 +150,13 @@ test('Scan many counts copies, undoes, and keeps an unknown box until it is name
     { setNumber: '10300-1', quantity: 2, condition: 'built', purchasePrice: null },
     { setNumber: '75192-1', quantity: 1, condition: 'built' },
   ])
+})
+
+test('in Scan many, a typed set number is searched for without leaving the tray', async () => {
+  await openScanMany()
+  await typeCode('75192')
+  await press(/Millennium Falcon/)
+  expect(screen.getByText('1 box')).toBeOnTheScreen()
 })
 
 test('a refused save keeps the tray, and the next try sends the same id', async () => {

@@ -5,6 +5,8 @@ export const colors = {
   hairline: 'rgba(255, 255, 255, 0.07)',
   outline: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.72)',
+  /** Behind a catalogue picture, which is shot on white. */
+  backdrop: '#FFFFFF',
 
   accent: '#0EA5E9',
   onAccent: '#000000',

@@ -1,4 +1,4 @@
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const
+export const space = { xs: 4, sm: 8, snug: 12, md: 16, lg: 24, xl: 32 } as const
 
 export const radius = { badge: 6, control: 10, card: 14, pill: 999 } as const
 

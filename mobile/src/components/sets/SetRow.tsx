@@ -1,8 +1,15 @@
-import { formatMoney, SAMPLE_SOURCE, type SetSummary, unitPrice } from '@set-tracker/domain'
+import {
+  formatMoney,
+  SAMPLE_SOURCE,
+  type SetSummary,
+  type UnitPrice,
+  unitPrice,
+} from '@set-tracker/domain'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Badge, Column, ListRow, Picture, Text } from '@/components/ui'
+import { Column, ListRow, Picture, Text } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
+import { openSet } from './open-set'
 import { StatusBadge } from './StatusBadge'
 
 /** "10300-1 · Icons · 2022" */
@@ -10,26 +17,31 @@ export function describeSet({ setNumber, theme, year }: SetSummary): string {
   return [setNumber, theme, year].filter((fact) => fact !== null).join(' · ')
 }
 
+function describeBasis(price: UnitPrice): string {
+  if (price.basis === 'retail') return 'Retail'
+  if (price.source === SAMPLE_SOURCE) return SAMPLE_SOURCE
+  return price.stale ? 'New, stale' : 'New'
+}
+
 interface Props {
   set: SetSummary
-  onPress: () => void
+  /** Opens Set Detail by default. */
+  onPress?: () => void
   /** Takes the place of the new price. */
   trailing?: ReactNode
 }
 
 export function SetRow({ set, onPress, trailing }: Props): ReactNode {
   const price = unitPrice(set, 'new', usePricingContext())
-  const quote = price?.basis === 'quote' ? price : null
   const figure = price && (
     <Column style={styles.price}>
       <Text variant="figure">{formatMoney(price.price)}</Text>
-      {quote?.source === SAMPLE_SOURCE ? (
-        <Badge label={SAMPLE_SOURCE} />
-      ) : (
-        <Text variant="detail" color={quote?.stale ? 'caution' : 'secondary'}>
-          {!quote ? 'retail' : quote.stale ? 'new, stale' : 'new'}
-        </Text>
-      )}
+      <Text
+        variant="detail"
+        color={price.basis === 'quote' && price.stale ? 'caution' : 'secondary'}
+      >
+        {describeBasis(price)}
+      </Text>
     </Column>
   )
   return (
@@ -39,7 +51,7 @@ export function SetRow({ set, onPress, trailing }: Props): ReactNode {
       leading={<Picture url={set.imageUrl} />}
       badges={set.status === 'retiring_soon' && <StatusBadge status={set.status} />}
       trailing={trailing ?? figure}
-      onPress={onPress}
+      onPress={onPress ?? (() => openSet(set.setNumber))}
     />
   )
 }

@@ -1,8 +1,17 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { type ReactNode, useEffect, useState } from 'react'
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, size, space } from '@/theme'
+import { Footer } from './Footer'
 import { IconButton } from './IconButton'
 import { Row } from './layout'
 import { Text } from './Text'
@@ -10,12 +19,23 @@ import { Text } from './Text'
 interface Props {
   title: string
   onClose: () => void
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode
   children: ReactNode
 }
 
+/** A browser's modal notes the focus too late to give it back when a field inside takes it. */
+function useFocusReturn(): void {
+  const [opener] = useState(() =>
+    Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null,
+  )
+  useEffect(() => () => opener?.focus(), [opener])
+}
+
 /** The one modal: a sheet from the bottom edge, open for as long as it is mounted. */
-export function Dialog({ title, onClose, children }: Props): ReactNode {
+export function Dialog({ title, onClose, footer, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets()
+  useFocusReturn()
   return (
     <Modal
       transparent
@@ -35,6 +55,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer ? <Footer>{footer}</Footer> : null}
         </View>
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
       </KeyboardAvoidingView>

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable'
 
 interface Props {
   title: string
+  /** One line keeps a row's height the same whatever its title. */
+  titleLines?: number
   detail?: string
   badges?: ReactNode
   leading?: ReactNode
@@ -16,13 +18,21 @@ interface Props {
   onPress?: () => void
 }
 
-export function ListRow({ title, detail, badges, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({
+  title,
+  titleLines = 2,
+  detail,
+  badges,
+  leading,
+  trailing,
+  onPress,
+}: Props): ReactNode {
   const Frame = onPress ? Touchable : View
   return (
     <Frame style={styles.row} {...(onPress && { onPress })}>
       {leading}
       <Column grow>
-        <Text variant="name" numberOfLines={2}>
+        <Text variant="name" numberOfLines={titleLines}>
           {title}
         </Text>
         <Row wrap style={styles.details}>
@@ -40,7 +50,7 @@ export function ListRow({ title, detail, badges, leading, trailing, onPress }: P
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.snug, paddingVertical: space.sm },
   details: { rowGap: 2 },
   detail: { flexShrink: 1 },
 })

@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import SearchX from 'lucide-react-native/icons/search-x'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
-import { isUnreachable } from '@/services/api-error'
+import { ApiError, isUnreachable } from '@/services/api-error'
+import { goBack } from '@/services/navigation'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 import { Skeleton } from './Skeleton'
@@ -18,10 +20,21 @@ interface Props<Data> {
   children: (data: Data) => ReactNode
 }
 
+export function NotFound({ message }: { message: string }): ReactNode {
+  return (
+    <EmptyState icon={SearchX} title="Not found" message={message}>
+      <Button kind="secondary" label="Go back" onPress={goBack} />
+    </EmptyState>
+  )
+}
+
 /** The shared loading and error states. Data at hand is shown even when a refresh failed. */
 export function Loaded<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data)
   if (!query.error) return <Skeleton heights={skeleton} />
+  if (query.error instanceof ApiError && query.error.status === 404) {
+    return <NotFound message={query.error.message} />
+  }
 
   const problem = isUnreachable(query.error)
     ? {

@@ -11,21 +11,24 @@ interface Props {
   placeholder?: LucideIcon
 }
 
-/** A catalogue picture over a placeholder, which shows while it loads and when it is broken. */
+/** A catalogue picture, whole. A placeholder shows until it has loaded, and if it never does. */
 export function Picture({ url, side = 48, placeholder: Placeholder = Blocks }: Props): ReactNode {
-  const [brokenUrl, setBrokenUrl] = useState<string | null>(null)
+  // An address and not a flag, since a list reuses its rows.
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null)
   return (
     <View aria-hidden style={[styles.frame, { width: side, height: side }]}>
       <Placeholder size={side * 0.46} color={colors.label} strokeWidth={1.5} />
-      {url !== null && url !== brokenUrl && (
-        <Image
-          source={url}
-          recyclingKey={url}
-          accessibilityLabel=""
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-          onError={() => setBrokenUrl(url)}
-        />
+      {url !== null && (
+        <View style={[styles.mount, { opacity: url === loadedUrl ? 1 : 0 }]}>
+          <Image
+            source={url}
+            recyclingKey={url}
+            accessibilityLabel=""
+            contentFit="contain"
+            style={styles.image}
+            onLoad={() => setLoadedUrl(url)}
+          />
+        </View>
       )}
     </View>
   )
@@ -39,4 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.inset,
   },
+  mount: { position: 'absolute', inset: 0, padding: 2, backgroundColor: colors.backdrop },
+  image: { flex: 1 },
 })

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,9 +7,10 @@ import {
   StyleSheet,
   View,
 } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { goBack } from '@/services/navigation'
 import { colors, size, space } from '@/theme'
+import { Footer } from './Footer'
 import { IconButton } from './IconButton'
 import { Row } from './layout'
 import { Text } from './Text'
@@ -27,8 +28,10 @@ interface Props {
 /** A screen's frame. Its child is a `ScreenScroll`, or a list with `screenContent` padding. */
 export function Screen({ title, back, actions, footer, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets()
+  // The Offline banner moves a screen down, and the keyboard's place is measured from the window.
+  const frame = useSafeAreaFrame()
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.screen}>
       <View
         role="main"
         style={[styles.screen, { paddingTop: top, paddingBottom: back ? bottom : 0 }]}
@@ -37,7 +40,7 @@ export function Screen({ title, back, actions, footer, children }: Props): React
           {back && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
           <View style={styles.fill}>
             {title !== undefined && (
-              <Text role="heading" variant={back ? 'subheading' : 'title'} numberOfLines={1}>
+              <Text role="heading" variant={back ? 'subheading' : 'title'} numberOfLines={2}>
                 {title}
               </Text>
             )}
@@ -45,7 +48,7 @@ export function Screen({ title, back, actions, footer, children }: Props): React
           {actions}
         </Row>
         <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   )
@@ -57,7 +60,7 @@ export const screenContent = {
   paddingBottom: space.lg,
 }
 
-export function ScreenScroll(props: ScrollViewProps): ReactNode {
+export function ScreenScroll(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -73,5 +76,4 @@ const styles = StyleSheet.create({
   tabHeader: { paddingLeft: space.md, paddingTop: space.sm },
   fill: { flex: 1 },
   scrolled: { ...screenContent, flexGrow: 1, gap: space.md },
-  footer: { gap: space.sm, padding: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 })

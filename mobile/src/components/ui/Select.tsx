@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { type ReactElement, useMemo, useRef } from 'react'
+import { type ReactElement, useId, useMemo, useRef, useState } from 'react'
 import { Platform, type Role, StyleSheet, View } from 'react-native'
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
 import { colors, radius, size, space } from '@/theme'
@@ -20,6 +20,8 @@ interface Props extends ChoiceProps<string> {
   compact?: boolean
   /** Shown before the chosen label, as in "Sort: Value". */
   prefix?: string
+  /** Makes it a filter: this shows while the value is '', and any other value is highlighted. */
+  placeholder?: string
 }
 
 function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactElement {
@@ -34,83 +36,97 @@ function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactEleme
 }
 
 /** One choice from a list. The library's own parts have no roles, so ours replace them. */
-export function Select({ label, choices, value, onChange, compact, prefix }: Props): ReactElement {
+export function Select({
+  label,
+  choices,
+  value,
+  onChange,
+  compact,
+  prefix,
+  placeholder,
+}: Props): ReactElement {
   const dropdown = useRef<IDropdownRef>(null)
+  const listId = useId()
+  const [isOpen, setOpen] = useState(false)
   // The library writes to its items.
   const items = useMemo(() => choices.map((choice) => ({ ...choice })), [choices])
   const chosen = choices.find((choice) => choice.value === value)?.label ?? value
+  const shown = value === '' ? (placeholder ?? chosen) : chosen
+  const isFiltering = placeholder !== undefined && value !== ''
   const hasSearch = choices.length > LONGEST_WITHOUT_SEARCH
 
-  const renderTrigger = (isOpen?: boolean): ReactElement => (
-    <Touchable
-      role="combobox"
-      aria-label={label}
-      aria-expanded={isOpen}
-      accessibilityValue={{ text: chosen }}
-      style={[styles.trigger, compact ? styles.pill : inputBox]}
-      onPress={() => dropdown.current?.open()}
-    >
-      <Text
-        variant={compact ? 'control' : 'body'}
-        color={compact ? 'body' : 'heading'}
-        numberOfLines={1}
-        style={styles.text}
-      >
-        {prefix ? `${prefix.trim()} ${chosen}` : chosen}
-      </Text>
-      <ChevronDown size={16} color={colors.secondary} />
-    </Touchable>
-  )
-
   return (
-    <Dropdown
-      ref={dropdown}
-      mode="modal"
-      dropdownPosition="bottom"
-      data={items}
-      labelField="label"
-      valueField="value"
-      value={value}
-      onChange={(choice: Choice<string>) => onChange(choice.value)}
-      autoScroll={false}
-      search={hasSearch}
-      activeColor={colors.accentTint}
-      backgroundColor={colors.scrim}
-      style={compact && styles.shrinks}
-      containerStyle={[styles.list, hasSearch && styles.aboveKeyboard]}
-      flatListProps={{ role: LIST_ROLE, accessibilityLabel: `${label} options` }}
-      selectedTextProps={{ style: styles.hidden }}
-      renderLeftIcon={renderTrigger}
-      renderRightIcon={() => null}
-      renderItem={renderOption}
-      renderInputSearch={(search) => (
-        <View style={styles.search}>
-          <Input
-            label="Search the list"
-            placeholder="Search"
-            autoCorrect={false}
-            onChangeText={search}
-          />
-        </View>
-      )}
-    />
+    <View style={compact && styles.shrinks}>
+      <Dropdown
+        ref={dropdown}
+        mode="modal"
+        dropdownPosition="bottom"
+        data={items}
+        labelField="label"
+        valueField="value"
+        value={value}
+        onChange={(choice: Choice<string>) => onChange(choice.value)}
+        autoScroll={false}
+        search={hasSearch}
+        activeColor={colors.accentTint}
+        backgroundColor={colors.scrim}
+        style={styles.anchor}
+        containerStyle={[styles.list, hasSearch && styles.aboveKeyboard]}
+        flatListProps={{ id: listId, role: LIST_ROLE, accessibilityLabel: `${label} options` }}
+        selectedTextProps={{ style: styles.hidden }}
+        onFocus={() => setOpen(true)}
+        onBlur={() => setOpen(false)}
+        renderRightIcon={() => null}
+        renderItem={renderOption}
+        renderInputSearch={(search) => (
+          <View style={styles.search}>
+            <Input
+              label="Search the list"
+              placeholder="Search"
+              autoCorrect={false}
+              onChangeText={search}
+            />
+          </View>
+        )}
+      />
+      <Touchable
+        role="combobox"
+        aria-label={label}
+        aria-expanded={isOpen}
+        aria-controls={isOpen ? listId : undefined}
+        accessibilityValue={{ text: chosen }}
+        style={[styles.trigger, compact ? styles.pill : inputBox, isFiltering && styles.filtering]}
+        onPress={() => dropdown.current?.open()}
+      >
+        <Text
+          variant={compact ? 'control' : 'body'}
+          color={isFiltering ? 'accent' : compact ? 'body' : 'heading'}
+          numberOfLines={1}
+          style={styles.text}
+        >
+          {prefix ? `${prefix.trim()} ${shown}` : shown}
+        </Text>
+        <ChevronDown size={16} color={colors.secondary} />
+      </Touchable>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   trigger: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
   },
   pill: {
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.snug,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  filtering: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  // The library measures its own trigger, which would be a second tab stop if it were visible.
+  anchor: { position: 'absolute', inset: 0, visibility: 'hidden' },
   shrinks: { flexShrink: 1 },
   text: { flexGrow: 1, flexShrink: 1 },
   hidden: { display: 'none' },

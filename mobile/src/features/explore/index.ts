@@ -1,1 +1,2 @@
 export { ExploreScreen } from './components/ExploreScreen'
+export { SetFinder } from './components/SetFinder'

@@ -1,3 +1,5 @@
 export { AppRoot } from './components/AppRoot'
+export { CrashScreen } from './components/CrashScreen'
 export { MainTabs } from './components/MainTabs'
+export { NotFoundScreen } from './components/NotFoundScreen'
 export { SignedInStack } from './components/SignedInStack'

@@ -3,6 +3,7 @@ import { router, useFocusEffect } from 'expo-router'
 import Bell from 'lucide-react-native/icons/bell'
 import { type ReactNode, useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { openSet } from '@/components/sets/open-set'
 import { SetRow } from '@/components/sets/SetRow'
 import {
   Button,
@@ -21,10 +22,6 @@ import { useRetiringSets } from '../hooks/useRetiringSets'
 import { useWatches } from '../hooks/useWatches'
 import { PushPrompt } from './PushPrompt'
 import { WatchRow } from './WatchRow'
-
-function openSet(setNumber: string): void {
-  router.push({ pathname: '/sets/[setNumber]', params: { setNumber } })
-}
 
 function Section({ title, children }: { title: string; children?: ReactNode[] }): ReactNode {
   if (!children?.length) return null
@@ -89,7 +86,7 @@ export function AlertsScreen(): ReactNode {
             </Section>
             <Section title="Popular sets retiring soon">
               {retiringSets?.map((set) => (
-                <SetRow key={set.setNumber} set={set} onPress={() => openSet(set.setNumber)} />
+                <SetRow key={set.setNumber} set={set} />
               ))}
             </Section>
           </ScreenScroll>

@@ -1,82 +1,87 @@
-import type { SetDetail, Watch, WatchType } from '@set-tracker/domain'
-import Bell from 'lucide-react-native/icons/bell'
+import { type SetDetail, type Watch, type WatchType, watchTypeSchema } from '@set-tracker/domain'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import Check from 'lucide-react-native/icons/check'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Package from 'lucide-react-native/icons/package'
 import type { ReactNode } from 'react'
-import { Button, Column, Text } from '@/components/ui'
+import { StyleSheet } from 'react-native'
+import { Button, Column, Row, Text } from '@/components/ui'
+import { colors, space } from '@/theme'
 import { useCreateWatch, useDeleteWatch, useRearmWatch, useWatches } from '../hooks/useWatches'
 import { WATCH_SUBJECTS, watchCaveat } from '../watch-wording'
 
+const ICONS = { retiring: Hourglass, restock: Package }
+
 interface Props {
-  set: SetDetail
+  setNumber: string
   type: WatchType
   watch: Watch | undefined
 }
 
-function WatchButton({ set, type, watch }: Props): ReactNode {
+function WatchButton({ setNumber, type, watch }: Props): ReactNode {
   const create = useCreateWatch()
   const rearm = useRearmWatch()
   const remove = useDeleteWatch()
   const subject = WATCH_SUBJECTS[type]
 
-  if (!watch) {
-    return (
-      <Button
-        compact
-        kind="neutral"
-        icon={Bell}
-        label={`Watch for ${subject}`}
-        busy={create.isPending}
-        onPress={() => create.mutate({ setNumber: set.setNumber, type })}
-      />
-    )
+  function nextStep() {
+    if (!watch) {
+      const onPress = (): void => create.mutate({ setNumber, type })
+      return { icon: ICONS[type], label: `Watch for ${subject}`, onPress }
+    }
+    if (watch.state === 'fired') {
+      return { icon: BellRing, label: `Re-arm ${subject}`, onPress: () => rearm.mutate(watch.id) }
+    }
+    return {
+      icon: Check,
+      label: `Watching ${subject}`,
+      accessibilityHint: 'Stops watching',
+      onPress: () => remove.mutate(watch.id),
+    }
   }
-  if (watch.state === 'fired') {
-    return (
-      <Button
-        compact
-        kind="secondary"
-        icon={BellRing}
-        label={`Fired: re-arm ${subject} watch`}
-        busy={rearm.isPending}
-        onPress={() => rearm.mutate(watch.id)}
-      />
-    )
-  }
-  const caveat = watchCaveat(type, set)
+
   return (
-    <Column gap="xs">
-      <Button
-        compact
-        kind="secondary"
-        icon={Check}
-        label={`Watching for ${subject}`}
-        accessibilityHint="Stops watching"
-        busy={remove.isPending}
-        onPress={() => remove.mutate(watch.id)}
-      />
-      {caveat && (
-        <Text variant="detail" centered>
-          {caveat}
-        </Text>
-      )}
-    </Column>
+    <Button
+      compact
+      kind="secondary"
+      busy={create.isPending || rearm.isPending || remove.isPending}
+      style={[styles.button, watch?.state === 'active' && styles.watching]}
+      {...nextStep()}
+    />
   )
 }
 
 /** Starts, stops and re-arms the two watches of a set. */
 export function WatchButtons({ set }: { set: SetDetail }): ReactNode {
-  const watches = useWatches().data?.filter((watch) => watch.setNumber === set.setNumber)
+  const { setNumber } = set
+  const watches = useWatches().data?.filter((watch) => watch.setNumber === setNumber) ?? []
+  const notes = watches.flatMap(({ type, state }) =>
+    state === 'fired'
+      ? `Your ${WATCH_SUBJECTS[type]} watch has fired.`
+      : (watchCaveat(type, set) ?? []),
+  )
   return (
     <Column gap="sm">
-      {(['retiring', 'restock'] as const).map((type) => (
-        <WatchButton
-          key={type}
-          set={set}
-          type={type}
-          watch={watches?.find((watch) => watch.type === type)}
-        />
+      <Row wrap>
+        {watchTypeSchema.options.map((type) => (
+          <WatchButton
+            key={type}
+            setNumber={setNumber}
+            type={type}
+            watch={watches.find((watch) => watch.type === type)}
+          />
+        ))}
+      </Row>
+      {notes.map((note) => (
+        <Text key={note} variant="detail">
+          {note}
+        </Text>
       ))}
     </Column>
   )
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  watching: { backgroundColor: colors.accentTint },
+})

@@ -1,9 +1,9 @@
 import { formatDate, type Watch } from '@set-tracker/domain'
-import { router } from 'expo-router'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SwipeRow } from 'react-native-swipe-list-view'
+import { openSet } from '@/components/sets/open-set'
 import { Badge, Button, Column, IconButton, ListRow, Picture, Row, Text } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { colors, space } from '@/theme'
@@ -32,6 +32,7 @@ export function WatchRow({ watch, setScrollEnabled }: Props): ReactNode {
   return (
     <Swipeable
       disableRightSwipe
+      recalculateHiddenLayout
       closeOnRowPress={false}
       setScrollEnabled={setScrollEnabled}
       swipeGestureEnded={(_, { gestureState }) => {
@@ -60,7 +61,7 @@ export function WatchRow({ watch, setScrollEnabled }: Props): ReactNode {
                 )
               }
               trailing={false}
-              onPress={() => router.push({ pathname: '/sets/[setNumber]', params: { setNumber } })}
+              onPress={() => openSet(setNumber)}
             />
           </Column>
           <IconButton

@@ -30,6 +30,7 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
       <Select
         compact
         label="Theme"
+        placeholder="Theme"
         choices={choicesOf('Any theme', themes)}
         value={filters.theme ?? ANY}
         onChange={(theme) => onChange({ ...filters, theme: theme === ANY ? undefined : theme })}
@@ -37,6 +38,7 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
       <Select
         compact
         label="Year"
+        placeholder="Year"
         choices={choicesOf('Any year', years)}
         value={String(filters.year ?? ANY)}
         onChange={(year) => onChange({ ...filters, year: year === ANY ? undefined : Number(year) })}
@@ -44,6 +46,7 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
       <Select
         compact
         label="Status"
+        placeholder="Status"
         choices={STATUS_CHOICES}
         value={filters.status ?? ANY}
         onChange={(status) =>

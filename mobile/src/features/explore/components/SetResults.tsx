@@ -1,5 +1,4 @@
 import { formatCount } from '@set-tracker/domain'
-import { router } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactNode } from 'react'
 import { SetRow } from '@/components/sets/SetRow'
@@ -24,12 +23,7 @@ export function SetResults({ q, filters, onClearFilters }: Props): ReactNode {
     <ResultList
       search={useSetSearch(q, filters)}
       keyOf={(set) => set.setNumber}
-      renderRow={(set) => (
-        <SetRow
-          set={set}
-          onPress={() => router.push(`/sets/${encodeURIComponent(set.setNumber)}`)}
-        />
-      )}
+      renderRow={(set) => <SetRow set={set} />}
       renderHeader={({ total, hiddenByFilters = 0, isFromDevice }) => (
         <Row spread wrap>
           <Column>

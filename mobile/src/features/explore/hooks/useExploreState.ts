@@ -1,8 +1,7 @@
 import type { SetSearch } from '@set-tracker/domain'
 import { router, useLocalSearchParams } from 'expo-router'
-import { useEffect, useState } from 'react'
-
-const TYPING_PAUSE_MS = 200
+import { useState } from 'react'
+import { useTypedQuery } from './useTypedQuery'
 
 export type SetFilters = Pick<SetSearch, 'theme' | 'year' | 'status'>
 
@@ -24,21 +23,13 @@ export function useExploreState(): ExploreState {
   const asked = params.q ?? (params.from === undefined ? null : '')
   const fresh: Choices = { text: asked ?? '', kind: 'sets', filters: {} }
   const [choices, setChoices] = useState(fresh)
-  const [q, setQ] = useState(fresh.text.trim())
+  const typedQuery = useTypedQuery(choices.text)
   const [lastAsked, setLastAsked] = useState(asked)
 
   if (asked !== lastAsked) {
     setLastAsked(asked)
-    if (asked !== null) {
-      setChoices(fresh)
-      setQ(asked.trim())
-    }
+    if (asked !== null) setChoices(fresh)
   }
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(choices.text.trim()), TYPING_PAUSE_MS)
-    return () => clearTimeout(timer)
-  }, [choices.text])
 
   function change(changes: Partial<Choices>): void {
     setChoices((current) => ({ ...current, ...changes }))
@@ -46,5 +37,5 @@ export function useExploreState(): ExploreState {
     if (asked !== null) router.setParams({ q: undefined, from: undefined })
   }
 
-  return { ...choices, q, change }
+  return { ...choices, q: asked?.trim() ?? typedQuery, change }
 }

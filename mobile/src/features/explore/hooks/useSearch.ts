@@ -12,6 +12,9 @@ import { callApi } from '@/services/api'
 import { isUnreachable } from '@/services/api-error'
 import { searchCachedSets } from '@/services/offline-catalogue'
 import type { SetFilters } from './useExploreState'
+import { useHasLasted } from './useHasLasted'
+
+const SLOW_AFTER_MS = 1500
 
 export interface Results<Item> {
   items: Item[]
@@ -21,6 +24,8 @@ export interface Results<Item> {
 }
 
 export interface Search<Item> extends Loadable<Results<Item>> {
+  /** The server is out of reach, or has kept this search waiting. */
+  isUnanswered: boolean
   /** Why a later page is missing. */
   pageError: Error | null
   loadMore: () => void
@@ -39,7 +44,9 @@ function usePagedSearch<Item>(
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
   })
-  const pages = query.data?.pages
+  const isSlow = useHasLasted(query.isPending || query.isPlaceholderData, SLOW_AFTER_MS)
+  // The last search's results stand in for a moment, and after that would pass for this one's.
+  const pages = isSlow ? undefined : query.data?.pages
   const data = useMemo(
     () => pages?.[0] && { ...pages[0], items: pages.flatMap((page) => page.items) },
     [pages],
@@ -47,6 +54,7 @@ function usePagedSearch<Item>(
   return {
     data,
     error: query.error,
+    isUnanswered: isSlow || (!data && isUnreachable(query.error)),
     pageError: query.isFetchNextPageError ? query.error : null,
     refetch: query.refetch,
     loadMore() {
@@ -75,15 +83,15 @@ function searchDevice(
   }
 }
 
-/** Searches the server or, when that is out of reach, the sets saved on this device. */
+/** Searches the server or, until that answers, the sets saved on this device. */
 export function useSetSearch(q: string, filters: SetFilters): Search<SetSummary> {
   const search = usePagedSearch(['set-search', q, filters], (cursor) =>
     callApi(setsApi.searchSets, { query: { q, ...filters, cursor } }),
   )
-  const isOffline = !search.data && isUnreachable(search.error)
+  const { isUnanswered } = search
   const saved = useMemo(
-    () => (isOffline ? searchDevice(q, filters) : undefined),
-    [isOffline, q, filters],
+    () => (isUnanswered ? searchDevice(q, filters) : undefined),
+    [isUnanswered, q, filters],
   )
   return { ...search, data: search.data ?? saved }
 }

@@ -6,7 +6,7 @@ import {
   toMoney,
 } from '@set-tracker/domain'
 import { FlashList } from '@shopify/flash-list'
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import PersonStanding from 'lucide-react-native/icons/person-standing'
 import type { ReactNode } from 'react'
 import { SetRow } from '@/components/sets/SetRow'
@@ -67,11 +67,7 @@ export function MinifigDetailScreen(): ReactNode {
             contentContainerStyle={screenContent}
             ListHeaderComponent={<Heading minifig={minifig} />}
             renderItem={({ item }) => (
-              <SetRow
-                set={item}
-                trailing={<Text variant="figure">× {item.quantity}</Text>}
-                onPress={() => router.push(`/sets/${encodeURIComponent(item.setNumber)}`)}
-              />
+              <SetRow set={item} trailing={<Text variant="figure">× {item.quantity}</Text>} />
             )}
           />
         )}

@@ -1,7 +1,7 @@
 import { formatDate, type NewsArticle, SAMPLE_SOURCE } from '@set-tracker/domain'
 import { openBrowserAsync } from 'expo-web-browser'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { toast } from 'sonner-native'
 import { Badge, Card, Row, Text, Touchable } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
@@ -12,6 +12,14 @@ function openArticle(url: string): void {
   openBrowserAsync(url, { toolbarColor: colors.card, controlsColor: colors.accent }).catch(() =>
     toast.error('The article could not be opened.'),
   )
+}
+
+/** A browser gets a real link, which the keyboard can follow. A phone opens its in-app browser. */
+function linkTo(url: string): object {
+  return Platform.select({
+    web: { href: url, hrefAttrs: { target: '_blank', rel: 'noreferrer' } },
+    default: { onPress: () => openArticle(url) },
+  })
 }
 
 export function ArticleCard({ article }: { article: NewsArticle }): ReactNode {
@@ -43,7 +51,7 @@ export function ArticleCard({ article }: { article: NewsArticle }): ReactNode {
       {isSample ? (
         card
       ) : (
-        <Touchable role="link" onPress={() => openArticle(url)}>
+        <Touchable role="link" {...linkTo(url)}>
           {card}
         </Touchable>
       )}

@@ -2,28 +2,30 @@ import { printedBarcode } from '@set-tracker/domain'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import type { ReactNode } from 'react'
 import { ListRow, Picture } from '@/components/ui'
-import type { Box } from '../tray'
+import type { TrayLine } from '../tray'
 
 interface Props {
-  box: Box
-  copies?: number
-  trailing: ReactNode
+  line: TrayLine
+  titleLines?: number
+  trailing?: ReactNode
 }
 
-export function BoxRow({ box, copies, trailing }: Props): ReactNode {
-  return box.set ? (
+function describeLine(line: TrayLine): string {
+  if (!line.set) return printedBarcode(line.ean13).code
+  const copies = line.boxIds.length
+  return copies > 1 ? `${line.set.setNumber} × ${copies}` : line.set.setNumber
+}
+
+export function BoxRow({ line, ...row }: Props): ReactNode {
+  const { set } = line
+  return (
     <ListRow
-      title={box.set.name}
-      detail={copies ? `${box.set.setNumber} × ${copies}` : box.set.setNumber}
-      leading={<Picture url={box.set.imageUrl} />}
-      trailing={trailing}
-    />
-  ) : (
-    <ListRow
-      title="Not in the catalogue"
-      detail={printedBarcode(box.ean13).code}
-      leading={<Picture url={null} placeholder={CircleQuestionMark} />}
-      trailing={trailing}
+      title={set?.name ?? 'Not in the catalogue'}
+      detail={describeLine(line)}
+      leading={
+        <Picture url={set?.imageUrl ?? null} placeholder={set ? undefined : CircleQuestionMark} />
+      }
+      {...row}
     />
   )
 }

@@ -1,7 +1,7 @@
+import { openSettings } from 'expo-linking'
 import type { ReactNode } from 'react'
-import { Linking } from 'react-native'
 import { Button } from '@/components/ui'
 
 export function CameraSettings(): ReactNode {
-  return <Button label="Open settings" onPress={() => void Linking.openSettings()} />
+  return <Button label="Open settings" onPress={() => void openSettings()} />
 }

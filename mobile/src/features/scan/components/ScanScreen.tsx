@@ -51,7 +51,7 @@ export function ScanScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Row spread>
+        <Row spread wrap gap="xs">
           <View style={styles.plate}>
             <Chips
               label="Scan mode"
@@ -63,7 +63,7 @@ export function ScanScreen(): ReactNode {
               }}
             />
           </View>
-          <Row>
+          <Row gap="xs">
             {isCameraOn && (
               <IconButton
                 icon={Flashlight}
@@ -121,7 +121,7 @@ export function ScanScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1, gap: space.md, padding: space.md },
+  content: { flexGrow: 1, gap: space.snug, padding: space.md },
   // Keeps a control legible over a bright box.
   plate: { flexShrink: 1, borderRadius: radius.pill, backgroundColor: colors.scrim },
 })

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { SetRow } from '@/components/sets/SetRow'
 import { Button, Column, Dialog, Text } from '@/components/ui'
+import { SetFinder } from '@/features/explore'
 import type { Scanner } from '../hooks/useScanner'
 import { PROBLEMS } from '../problems'
 import { CodeForm } from './CodeForm'
@@ -27,6 +28,12 @@ export function ScanSheet({ scanner }: { scanner: Scanner }): ReactNode {
               <SetRow key={set.setNumber} set={set} onPress={() => accept(set)} />
             ))}
           </Column>
+        </Dialog>
+      )
+    case 'search':
+      return (
+        <Dialog title="Add a box by search" onClose={close}>
+          <SetFinder initialText={sheet.q} onChoose={accept} />
         </Dialog>
       )
     case 'problem': {

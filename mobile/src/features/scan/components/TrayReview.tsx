@@ -1,52 +1,22 @@
-import { formatCount, type ItemCondition } from '@set-tracker/domain'
-import Minus from 'lucide-react-native/icons/minus'
+import { formatCount, itemConditionSchema } from '@set-tracker/domain'
 import { type ReactNode, useState } from 'react'
-import {
-  Button,
-  Chips,
-  type Choice,
-  Column,
-  Dialog,
-  ErrorText,
-  Field,
-  IconButton,
-  TextField,
-} from '@/components/ui'
+import { Button, Chips, Column, Dialog, ErrorText, Field } from '@/components/ui'
+import { SetFinder } from '@/features/explore'
+import { CONDITION_LABELS } from '@/features/owned-item'
 import { usePricingContext } from '@/hooks/usePricingContext'
-import { readPrice } from '@/services/typed-price'
 import { useSaveTray } from '../hooks/useSaveTray'
 import { groupBoxes } from '../tray'
-import { changeTray, identifyBox, removeBoxes, useTray } from '../tray-store'
-import { BoxRow } from './BoxRow'
-import { SetFinder } from './SetFinder'
+import { changeTray, identifyBox, useTray } from '../tray-store'
+import { ReviewLine } from './ReviewLine'
 
-const CONDITIONS: Choice<ItemCondition>[] = [
-  { value: 'sealed', label: 'Sealed' },
-  { value: 'built', label: 'Built' },
-  { value: 'used', label: 'Used' },
-]
-
-function PriceField({ lineId, setNumber }: { lineId: string; setNumber: string }): ReactNode {
-  const text = useTray().prices[lineId] ?? ''
-  const { currency } = usePricingContext()
-  const price = readPrice(text, currency)
-  return (
-    <TextField
-      label={`Paid each (${currency})`}
-      aria-label={`Paid each for ${setNumber}`}
-      placeholder="Optional"
-      inputMode="decimal"
-      value={text}
-      error={'error' in price ? price.error : undefined}
-      onChangeText={(typed) =>
-        changeTray(({ prices }) => ({ prices: { ...prices, [lineId]: typed } }))
-      }
-    />
-  )
-}
+const CONDITIONS = itemConditionSchema.options.map((value) => ({
+  value,
+  label: CONDITION_LABELS[value],
+}))
 
 export function TrayReview({ onClose }: { onClose: () => void }): ReactNode {
   const { boxes, condition } = useTray()
+  const { currency } = usePricingContext()
   const save = useSaveTray()
   const [unknownBoxId, setUnknownBoxId] = useState<string | null>(null)
   const knownCount = boxes.filter((box) => box.set).length
@@ -63,43 +33,8 @@ export function TrayReview({ onClose }: { onClose: () => void }): ReactNode {
       </Dialog>
     )
   }
-  return (
-    <Dialog title="Review and add" onClose={onClose}>
-      <Field label="Condition of every box">
-        <Chips
-          label="Condition"
-          choices={CONDITIONS}
-          value={condition}
-          onChange={(chosen) => changeTray(() => ({ condition: chosen }))}
-        />
-      </Field>
-      {groupBoxes(boxes).map((line) => (
-        <Column key={line.id}>
-          <BoxRow
-            box={line}
-            copies={line.boxIds.length}
-            trailing={
-              <IconButton
-                icon={Minus}
-                label={`Remove one ${line.set?.name ?? 'unknown box'}`}
-                color="secondary"
-                disabled={save.isPending}
-                onPress={() => removeBoxes(line.boxIds.slice(-1))}
-              />
-            }
-          />
-          {line.set ? (
-            <PriceField lineId={line.id} setNumber={line.set.setNumber} />
-          ) : (
-            <Button
-              compact
-              kind="secondary"
-              label="Choose its set"
-              onPress={() => setUnknownBoxId(line.id)}
-            />
-          )}
-        </Column>
-      ))}
+  const footer = (
+    <>
       <ErrorText>{save.error?.message}</ErrorText>
       <Button
         label={`Save ${formatCount(knownCount, 'box', 'boxes')}`}
@@ -107,6 +42,28 @@ export function TrayReview({ onClose }: { onClose: () => void }): ReactNode {
         disabled={knownCount === 0}
         onPress={() => save.mutate(undefined, { onSuccess: onClose })}
       />
+    </>
+  )
+  return (
+    <Dialog title="Review and add" footer={footer} onClose={onClose}>
+      <Field label="Condition of every box" hint={`Prices are optional, and in ${currency}.`}>
+        <Chips
+          label="Condition"
+          choices={CONDITIONS}
+          value={condition}
+          onChange={(chosen) => changeTray(() => ({ condition: chosen }))}
+        />
+      </Field>
+      <Column>
+        {groupBoxes(boxes).map((line) => (
+          <ReviewLine
+            key={line.id}
+            line={line}
+            isSaving={save.isPending}
+            onIdentify={() => setUnknownBoxId(line.id)}
+          />
+        ))}
+      </Column>
     </Dialog>
   )
 }

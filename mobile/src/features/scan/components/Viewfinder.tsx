@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { Text } from '@/components/ui'
 import { colors, radius, space } from '@/theme'
 import type { Progress } from '../hooks/useLookUp'
 
-const CORNERS =
-  'M2 34V16Q2 2 16 2H34 M256 2H274Q288 2 288 16V34 M288 136V154Q288 168 274 168H256 M34 168H16Q2 168 2 154V136'
+const STROKE = 4
+const CORNERS: ViewStyle[] = [
+  { top: 0, left: 0 },
+  { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
+  { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
+  { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
+]
 
 const HINTS: Record<Progress, string> = {
   idle: 'Fit the barcode inside the frame',
@@ -17,15 +21,11 @@ const HINTS: Record<Progress, string> = {
 export function Viewfinder({ progress }: { progress: Progress }): ReactNode {
   return (
     <View style={styles.viewfinder}>
-      <Svg aria-hidden width={290} height={170}>
-        <Path
-          d={CORNERS}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={4}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <View style={styles.frame}>
+        {CORNERS.map((place, index) => (
+          <View key={index} style={[styles.corner, place]} />
+        ))}
+      </View>
       <View style={styles.hint}>
         <Text aria-live="polite" color="heading" centered>
           {HINTS[progress]}
@@ -36,7 +36,18 @@ export function Viewfinder({ progress }: { progress: Progress }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  viewfinder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.snug },
+  // On a small phone the frame gives way to the tray.
+  frame: { flexGrow: 1, width: '100%', maxWidth: 290, minHeight: 88, maxHeight: 180 },
+  corner: {
+    position: 'absolute',
+    width: space.xl,
+    height: space.xl,
+    borderTopWidth: STROKE,
+    borderLeftWidth: STROKE,
+    borderTopLeftRadius: radius.card,
+    borderColor: colors.accent,
+  },
   hint: {
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

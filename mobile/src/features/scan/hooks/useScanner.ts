@@ -2,6 +2,7 @@ import type { SetSummary } from '@set-tracker/domain'
 import { selectionAsync } from 'expo-haptics'
 import { router } from 'expo-router'
 import { useState } from 'react'
+import { openSet } from '@/components/sets/open-set'
 import { choosePicture } from '../device/pictures'
 import { isSearchText, lookUpCode, lookUpPicture, type Outcome } from '../look-up'
 import type { Problem } from '../problems'
@@ -12,6 +13,7 @@ export type Sheet =
   | { kind: 'typing'; problem?: Problem }
   | { kind: 'problem'; problem: Problem }
   | { kind: 'choice'; sets: SetSummary[] }
+  | { kind: 'search'; q?: string }
 
 export interface Scanner {
   progress: Progress
@@ -41,10 +43,12 @@ export function useScanner(): Scanner {
     // A device with no vibrator refuses, and the scan goes on without the tick.
     selectionAsync().catch(() => undefined)
     if (isScanningMany) addBox(set)
-    else router.navigate(`/sets/${encodeURIComponent(set.setNumber)}`)
+    else openSet(set.setNumber)
   }
 
   function search(q?: string): void {
+    // Explore would lead away from the tray.
+    if (isScanningMany) return show({ kind: 'search', q })
     show(null)
     router.navigate({ pathname: '/explore', params: { from: 'scan', ...(q && { q }) } })
   }

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Card, Column, Dialog, ListRow } from '@/components/ui'
+import { CONDITION_LABELS } from '@/features/owned-item'
 import { useOwnedItems } from '@/hooks/useOwnedItems'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { space } from '@/theme'
@@ -43,8 +44,10 @@ export function OwnedCopies({ setNumber }: { setNumber: string }): ReactNode {
             {items.map((item) => (
               <ListRow
                 key={item.id}
-                title={`You own ${describeCopies([item])}`}
-                detail={`Condition: ${item.condition}${item.purchaseDate ? ` · bought ${formatDate(item.purchaseDate, now)}` : ''}`}
+                title={`${CONDITION_LABELS[item.condition]} × ${describeCopies([item])}`}
+                detail={
+                  item.purchaseDate ? `Bought ${formatDate(item.purchaseDate, now)}` : undefined
+                }
                 onPress={() => open(item)}
               />
             ))}

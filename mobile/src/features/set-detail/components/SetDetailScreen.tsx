@@ -1,11 +1,22 @@
 import { type SetDetail, type SetSummary, toAmount } from '@set-tracker/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
-import { type ReactNode, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type ReactNode, useRef, useState } from 'react'
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native'
+import { openSet } from '@/components/sets/open-set'
 import { PriceHistoryCard } from '@/components/sets/PriceHistoryCard'
 import { StatusBadge } from '@/components/sets/StatusBadge'
-import { Button, Card, ListRow, Loaded, Row, Screen, ScreenScroll, Text } from '@/components/ui'
+import {
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  Loaded,
+  Row,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '@/components/ui'
 import { WatchButtons } from '@/features/alerts'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { readPrice, type TypedPrice } from '@/services/typed-price'
@@ -26,15 +37,13 @@ function openAddForm({ setNumber }: SetSummary, shelf: TypedPrice): void {
 }
 
 function DetailSections({ set }: { set: SetDetail }): ReactNode {
-  const open = (list: 'minifigs' | 'parts') =>
-    router.push(`/sets/${encodeURIComponent(set.setNumber)}/${list}`)
   return (
     <>
       <WatchButtons set={set} />
       <Card style={styles.links}>
-        <ListRow title="Minifigures" onPress={() => open('minifigs')} />
+        <ListRow title="Minifigures" onPress={() => openSet(set.setNumber, 'minifigs')} />
         <View style={styles.rule} />
-        <ListRow title="Parts list" onPress={() => open('parts')} />
+        <ListRow title="Parts list" onPress={() => openSet(set.setNumber, 'parts')} />
       </Card>
       <PriceHistoryCard setNumber={set.setNumber} />
       <Reviews set={set} />
@@ -45,16 +54,25 @@ function DetailSections({ set }: { set: SetDetail }): ReactNode {
 function SetDetailPage({ setNumber }: { setNumber: string }): ReactNode {
   const shown = useShownSet(setNumber)
   const { data: set, detail, partOut } = shown
+  const inStock = detail?.inStock ?? null
   const [shelfText, setShelfText] = useState('')
   const shelf = readPrice(shelfText, usePricingContext().currency)
+  const scroll = useRef<ScrollView>(null)
+  const shelfCardTop = useRef(0)
+
+  // A phone would bring only the field above the keyboard, and leave the verdict under it.
+  function revealShelfCard(): void {
+    if (Platform.OS !== 'web') scroll.current?.scrollTo({ y: shelfCardTop.current - space.sm })
+  }
 
   return (
     <Screen
       back
       actions={
-        <View style={styles.status}>
+        <Row wrap gap="xs" style={styles.status}>
+          {inStock !== null && <Badge label={inStock ? 'In stock' : 'Out of stock'} />}
           <StatusBadge status={set?.status ?? null} />
-        </View>
+        </Row>
       }
       footer={
         set && (
@@ -64,7 +82,7 @@ function SetDetailPage({ setNumber }: { setNumber: string }): ReactNode {
     >
       <Loaded query={shown} skeleton={SKELETON}>
         {(summary) => (
-          <ScreenScroll>
+          <ScreenScroll ref={scroll}>
             <SetHeading set={summary} detail={detail} />
             <PriceCards set={summary} partOut={partOut} />
             <ShelfPriceCard
@@ -73,9 +91,14 @@ function SetDetailPage({ setNumber }: { setNumber: string }): ReactNode {
               text={shelfText}
               typed={shelf}
               onChangeText={setShelfText}
+              onFocus={revealShelfCard}
+              onLayout={({ nativeEvent }) => (shelfCardTop.current = nativeEvent.layout.y)}
             />
             <OwnedCopies setNumber={setNumber} />
             {detail && <DetailSections set={detail} />}
+            {!detail && !shown.error && (
+              <Text variant="detail">Loading the latest prices and reviews…</Text>
+            )}
             {!detail && shown.error && (
               <Row spread wrap>
                 <Text variant="detail">Reviews, watches and parts need a connection.</Text>
@@ -96,7 +119,7 @@ export function SetDetailScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingRight: space.sm },
+  status: { flexShrink: 1, justifyContent: 'flex-end', paddingRight: space.sm },
   links: { gap: space.xs, paddingVertical: space.xs },
   rule: { height: 1, backgroundColor: colors.hairline },
 })

@@ -1,37 +1,40 @@
 import { formatCount, formatDate, type SetDetail, type SetSummary } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { describeSet } from '@/components/sets/SetRow'
 import { Column, Picture, Row, Text } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { Rating } from './Rating'
 
-function joinFacts(facts: (string | false)[]): string {
-  return facts.filter(Boolean).join(' · ')
-}
+const NARROW_BELOW = 360
+/** A longer name would push the prices down the screen at the full size. */
+const LONG_NAME = 40
 
-function describeAvailability({ status, exitDate, inStock }: SetDetail, now: Date): string {
-  return joinFacts([
-    exitDate !== null &&
-      status === 'retiring_soon' &&
-      Date.parse(exitDate) > now.getTime() &&
-      `Retires ${formatDate(exitDate, now)}`,
-    inStock !== null && (inStock ? 'In stock' : 'Out of stock'),
-  ])
+function describeExit({ status, exitDate }: SetDetail, now: Date): string | null {
+  const isAhead = exitDate !== null && Date.parse(exitDate) > now.getTime()
+  return isAhead && status === 'retiring_soon' ? `Retires ${formatDate(exitDate, now)}` : null
 }
 
 export function SetHeading({ set, detail }: { set: SetSummary; detail?: SetDetail }): ReactNode {
   const { now } = usePricingContext()
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < NARROW_BELOW
   const minifigCount = detail?.minifigCount ?? null
-  const contents = joinFacts([
+  const contents = [
     set.pieces !== null && formatCount(set.pieces, 'piece'),
     minifigCount !== null && formatCount(minifigCount, 'minifigure'),
-  ])
-  const lines = [describeSet(set), contents, detail && describeAvailability(detail, now)]
+  ]
+    .filter(Boolean)
+    .join(' · ')
+  const lines = [describeSet(set), contents, detail && describeExit(detail, now)]
   return (
-    <Row gap="md">
-      <Picture url={set.imageUrl} side={96} />
+    <Row gap="snug" style={styles.heading}>
+      <Picture url={set.imageUrl} side={isNarrow ? 72 : 104} />
       <Column grow>
-        <Text role="heading" variant="heading">
+        <Text
+          role="heading"
+          variant={isNarrow || set.name.length > LONG_NAME ? 'subheading' : 'heading'}
+        >
           {set.name}
         </Text>
         {lines.filter(Boolean).map((line) => (
@@ -48,3 +51,5 @@ export function SetHeading({ set, detail }: { set: SetSummary; detail?: SetDetai
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ heading: { alignItems: 'flex-start' } })

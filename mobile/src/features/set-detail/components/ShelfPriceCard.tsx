@@ -11,12 +11,14 @@ import {
   toMoney,
 } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { Card, ErrorText, Input, Row, Text } from '@/components/ui'
+import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native'
+import { Card, Column, ErrorText, Input, Row, Text } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import type { TypedPrice } from '@/services/typed-price'
 import { type ColorName, textStyles } from '@/theme'
 import { PriceScale, type ScaleMark } from './PriceScale'
+
+const INPUT_WIDTH = 120
 
 const VERDICT_COLORS: Record<ShelfVerdict['standing'], ColorName> = {
   below: 'gain',
@@ -57,13 +59,23 @@ function Comparison({ set, partOut, shelf }: SetPrices & { shelf: Money }): Reac
   )
 }
 
-interface Props extends SetPrices {
+interface Props extends SetPrices, Pick<ViewProps, 'onLayout'> {
   text: string
   typed: TypedPrice
   onChangeText: (text: string) => void
+  onFocus: () => void
 }
 
-export function ShelfPriceCard({ set, partOut, text, typed, onChangeText }: Props): ReactNode {
+export function ShelfPriceCard({
+  set,
+  partOut,
+  text,
+  typed,
+  onChangeText,
+  onFocus,
+  onLayout,
+}: Props): ReactNode {
+  const { fontScale } = useWindowDimensions()
   const { currency } = usePricingContext()
   const shelf = 'money' in typed ? typed.money : null
   const retail = retailPrice(set, currency)
@@ -76,18 +88,22 @@ export function ShelfPriceCard({ set, partOut, text, typed, onChangeText }: Prop
   ].filter(Boolean)
 
   return (
-    <Card>
-      <Row spread wrap>
-        <Text variant="label">Shelf price ({currency})</Text>
+    <Card onLayout={onLayout}>
+      <Row>
+        <Column grow>
+          <Text variant="label">Shelf price</Text>
+          <Text variant="detail">Type it to compare</Text>
+        </Column>
         <Input
           label="Shelf price"
-          placeholder="Type it"
+          placeholder={currency}
           inputMode="decimal"
           enterKeyHint="done"
           maxLength={14}
           value={text}
           onChangeText={onChangeText}
-          style={styles.input}
+          onFocus={onFocus}
+          style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
         />
       </Row>
       {'error' in typed && <ErrorText>{typed.error}</ErrorText>}
@@ -98,5 +114,5 @@ export function ShelfPriceCard({ set, partOut, text, typed, onChangeText }: Prop
 }
 
 const styles = StyleSheet.create({
-  input: { width: 140, textAlign: 'right', fontFamily: textStyles.figure.fontFamily },
+  input: { maxWidth: '60%', textAlign: 'right', fontFamily: textStyles.figure.fontFamily },
 })

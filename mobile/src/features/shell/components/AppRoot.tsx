@@ -68,5 +68,10 @@ export function AppRoot(): ReactNode {
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
-  column: { flex: 1, width: '100%', maxWidth: size.column },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
+  },
 })

@@ -5,10 +5,14 @@ import Newspaper from 'lucide-react-native/icons/newspaper'
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode'
 import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { enableScreens } from 'react-native-screens'
 import { useAlertsBadge } from '@/features/alerts'
 import { colors, space, textStyles } from '@/theme'
+
+// Off by default in a browser, where the keyboard would then walk through the tabs left behind.
+if (Platform.OS === 'web') enableScreens()
 
 const BAR_HEIGHT = 62
 
@@ -29,6 +33,8 @@ export function MainTabs(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.label,
+        // Five labels cannot grow within one row.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: styles.badge,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,

@@ -1,7 +1,8 @@
+import { formatCount } from '@set-tracker/domain'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { type ReactNode, useMemo } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Text } from '@/components/ui'
 import { useSessionStore } from '@/stores/session'
 import { useSyncStore } from '@/stores/sync'
@@ -9,10 +10,10 @@ import { colors, space } from '@/theme'
 
 function describeWaiting(count: number): string {
   if (count === 0) return 'Showing saved data'
-  return `${count} ${count === 1 ? 'change' : 'changes'} to send`
+  return `${formatCount(count, 'change')} to send`
 }
 
-/** Puts the Offline banner above every screen. It takes over their room for the status bar. */
+/** Puts the Offline banner above every screen, and measures their safe area from below it. */
 export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets()
   const isSignedIn = useSessionStore((session) => session.token !== null)
@@ -20,7 +21,6 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
   const waitingCount = useSyncStore(
     ({ edits }) => edits.filter(({ refusal }) => refusal === null).length,
   )
-  const screenInsets = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown])
   return (
     <>
       {isShown && (
@@ -38,7 +38,7 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
           </Text>
         </View>
       )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </>
   )
 }
