@@ -2,17 +2,23 @@ import { formatCount } from '@set-tracker/domain'
 import { Presets, SingleBar } from 'cli-progress'
 import { z } from 'zod'
 import { OperatorError } from '../core/errors'
-import { readSettings } from '../core/settings'
 import { listImportFiles } from '../imports/import-file'
 import { isFuture } from '../imports/layouts/cells'
-import { importFiles } from '../services/catalogue-import'
-import { type Context, openContext } from '../services/context'
-import { refreshNews } from '../services/news'
+import { importFiles, type ImportReport } from '../services/catalogue-import'
+import type { Context } from '../services/context'
+import { importFileSource } from '../services/file-sources'
+import { importNewsFeed } from '../services/news'
+import { refreshDuePrices } from '../services/price-lookups'
+import type { PriceApi } from '../sources/price-api-settings'
+import { readSourcesToContact } from '../sources/sources-file'
 import { printImportReport } from './import-summary'
+import { printNoSources, printOutcome } from './source-outcomes'
+import { withContext } from './with-context'
 
 export interface ImportFlags {
   asOf?: string
   verbose?: boolean
+  force?: boolean
 }
 
 async function importPaths(context: Context, paths: string[], flags: ImportFlags): Promise<void> {
@@ -29,15 +35,26 @@ async function importPaths(context: Context, paths: string[], flags: ImportFlags
   printImportReport(report, flags.verbose)
 }
 
-async function importSources(context: Context): Promise<void> {
-  const outcomes = await refreshNews(context)
-  if (outcomes.length === 0) console.log('No sources are set up. Name files or folders to import.')
-  for (const outcome of outcomes) {
-    if ('problem' in outcome) {
-      console.error(`${outcome.name}: ${outcome.problem}`)
-      process.exitCode = 1
-    } else console.log(`${outcome.name}: ${formatCount(outcome.added, 'new article')}`)
+function announceLongRun({ name, limits }: PriceApi, requests: number): void {
+  if (requests <= limits.perMinute) return
+  const minutes = formatCount(Math.ceil(requests / limits.perMinute), 'minute')
+  console.log(`${name}: sending ${formatCount(requests, 'request')}, which takes about ${minutes}.`)
+}
+
+async function importSources(context: Context, flags: ImportFlags): Promise<void> {
+  const { files, priceApis, news } = readSourcesToContact(context.settings.dataDir)
+  if (files.length + priceApis.length + news.length === 0) return printNoSources(context)
+  const onImported = (report: ImportReport): void => printImportReport(report, flags.verbose)
+  for (const source of files) {
+    await printOutcome(source, importFileSource(context, source, { asOf: flags.asOf, onImported }))
   }
+  await Promise.all([
+    ...news.map((feed) => printOutcome(feed, importNewsFeed(context, feed))),
+    ...priceApis.map((api) => {
+      const onQueued = (requests: number): void => announceLongRun(api, requests)
+      return printOutcome(api, refreshDuePrices(context, api, { isForced: flags.force, onQueued }))
+    }),
+  ])
 }
 
 export async function runImport(paths: string[], flags: ImportFlags): Promise<void> {
@@ -45,10 +62,7 @@ export async function runImport(paths: string[], flags: ImportFlags): Promise<vo
   if (asOf !== undefined && (!z.iso.date().safeParse(asOf).success || isFuture(asOf, new Date()))) {
     throw new OperatorError('--as-of takes a date such as 2026-08-17 that is not in the future.')
   }
-  const context = await openContext(readSettings())
-  try {
-    await (paths.length > 0 ? importPaths(context, paths, flags) : importSources(context))
-  } finally {
-    await context.db.destroy()
-  }
+  await withContext((context) =>
+    paths.length > 0 ? importPaths(context, paths, flags) : importSources(context, flags),
+  )
 }

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   type EndpointReply,
+  formatCount,
   type newsApi,
   type NewsTag,
   SAMPLE_SOURCE,
@@ -10,17 +11,17 @@ import {
   deleteArticlesFrom,
   findArticles,
   insertArticles,
+  type NewArticle,
 } from '../repositories/news'
 import { downloadFeed } from '../sources/download-feed'
 import { parseEntries } from '../sources/feed-entries'
 import { toArticle } from '../sources/news-articles'
-import { type NewsFeed, readSources } from '../sources/sources-file'
+import type { NewsFeed } from '../sources/sources-file'
 import type { Context } from './context'
+import { recordRun } from './source-runs'
 
 const KEPT_DAYS = 90
 const PAGE_LENGTH = 50
-
-export type FeedOutcome = { name: string; added: number } | { name: string; problem: string }
 
 function oldestKept(now: Date): string {
   return new Date(now.getTime() - KEPT_DAYS * DAY_MS).toISOString()
@@ -43,26 +44,24 @@ export async function listNews(
   }
 }
 
-async function readFeed(context: Context, feed: NewsFeed): Promise<number> {
-  const entries = parseEntries(await downloadFeed(feed.url))
+/** The feed's articles that are young enough to keep. */
+export async function fetchArticles(context: Context, feed: NewsFeed): Promise<NewArticle[]> {
+  const entries = parseEntries(await downloadFeed(feed))
   const now = context.now()
-  const articles = entries
+  return entries
     .flatMap((entry) => toArticle(entry, feed, now) ?? [])
     .filter((article) => article.publishedAt >= oldestKept(now))
-  if (articles.length > 0) await deleteArticlesFrom(context.db, SAMPLE_SOURCE)
-  return insertArticles(context.db, articles)
 }
 
-/** Reads each configured feed, whatever became of the others, and drops old articles. */
-export async function refreshNews(context: Context): Promise<FeedOutcome[]> {
-  await deleteArticlesBefore(context.db, oldestKept(context.now()))
-  const outcomes: FeedOutcome[] = []
-  for (const feed of readSources(context.settings.dataDir).news) {
-    try {
-      outcomes.push({ name: feed.name, added: await readFeed(context, feed) })
-    } catch (error) {
-      outcomes.push({ name: feed.name, problem: (error as Error).message })
-    }
-  }
-  return outcomes
+/** Stores the feed's new articles, and says how many there were. */
+export function importNewsFeed(context: Context, feed: NewsFeed): Promise<string> {
+  return recordRun(context, feed, async () => {
+    const articles = await fetchArticles(context, feed)
+    if (articles.length > 0) await deleteArticlesFrom(context.db, SAMPLE_SOURCE)
+    return formatCount(await insertArticles(context.db, articles), 'new article')
+  })
+}
+
+export function dropOldNews({ db, now }: Context): Promise<void> {
+  return deleteArticlesBefore(db, oldestKept(now()))
 }

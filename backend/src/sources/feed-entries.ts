@@ -1,4 +1,7 @@
 import { parseFeed } from 'feedsmith'
+import { SourceError } from './source-error'
+
+const NOT_A_FEED = 'The reply is not an RSS or Atom feed.'
 
 /** What RSS and Atom have in common. The title and summary may hold HTML. */
 export interface FeedEntry {
@@ -9,8 +12,16 @@ export interface FeedEntry {
   categories: (string | undefined)[]
 }
 
+function parse(text: string): ReturnType<typeof parseFeed> {
+  try {
+    return parseFeed(text)
+  } catch {
+    throw new SourceError(NOT_A_FEED)
+  }
+}
+
 export function parseEntries(text: string): FeedEntry[] {
-  const { format, feed } = parseFeed(text)
+  const { format, feed } = parse(text)
   switch (format) {
     case 'rss':
       return (feed.items ?? []).map((item) => ({
@@ -37,6 +48,6 @@ export function parseEntries(text: string): FeedEntry[] {
         categories: (entry.categories ?? []).map((category) => category.term),
       }))
     default:
-      throw new Error('This is not an RSS or Atom feed.')
+      throw new SourceError(NOT_A_FEED)
   }
 }

@@ -44,7 +44,9 @@ const sourcesSchema = z
     news: z.array(newsFeedSchema).default([]),
   })
   .superRefine((sources, context) => {
-    for (const [kind, list] of Object.entries(sources)) {
+    // A name is the key of a source's budget and file versions. A site's feeds may share one.
+    for (const kind of ['files', 'priceApis'] as const) {
+      const list: { name: string }[] = sources[kind]
       for (const [index, { name }] of list.entries()) {
         if (list.findIndex((other) => other.name === name) === index) continue
         const message = 'Another source of this kind has that name.'
@@ -53,7 +55,6 @@ const sourcesSchema = z
     }
   })
 export type Sources = z.infer<typeof sourcesSchema>
-export type SourceKind = keyof Sources
 
 export function sourcesFile(dataDir: string): string {
   return join(dataDir, 'sources.json')

@@ -1,8 +1,5 @@
-import { once } from 'node:events'
-import { writeFileSync } from 'node:fs'
-import { createServer } from 'node:http'
-import { join } from 'node:path'
 import { DAY_MS } from '@set-tracker/domain'
+import { serveSource, writeSources } from './source-server'
 
 export const daysAgo = (days) => new Date(Date.now() - days * DAY_MS)
 
@@ -20,20 +17,17 @@ export function rss(items) {
 
 /** Serves feeds on this machine and names them in `sources.json`. A `body` may be a handler. */
 export async function serveFeeds(dataDir, feeds) {
-  const server = createServer((request, response) => {
-    const { body } = feeds[Number(request.url.slice(1))]
+  const server = await serveSource((response, { url }) => {
+    const { body } = feeds[Number(url.pathname.slice(1))]
     if (typeof body === 'function') body(response)
     else response.end(body)
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  const origin = `http://127.0.0.1:${server.address().port}`
-  const news = feeds.map(({ name, tag }, index) => ({ name, tag, url: `${origin}/${index}` }))
-  writeFileSync(join(dataDir, 'sources.json'), JSON.stringify({ news }))
-  return {
-    origin,
-    close() {
-      server.close()
-      server.closeAllConnections()
-    },
-  }
+  const news = feeds.map(({ name, tag, timeoutSeconds }, index) => ({
+    name,
+    tag,
+    timeoutSeconds,
+    url: `${server.origin}/${index}`,
+  }))
+  writeSources(dataDir, { news })
+  return server
 }

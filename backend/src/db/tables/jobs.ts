@@ -2,6 +2,7 @@ export interface JobRunRow {
   job: string
   slot: string
   leased_until: string
+  attempt: number
   finished_at: string | null
 }
 
