@@ -29,6 +29,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     './plugins/with-storage-size',
+    './plugins/with-no-device-transfer',
     [
       'expo-image-picker',
       {
