@@ -30,6 +30,25 @@ test('a count that lost to a later one from elsewhere is put right, and the user
   expect(await screen.findByText('Some parts were counted elsewhere')).toBeTruthy()
 })
 
+test('a search narrows the list, a tap on the number fills the line, and all can be reset', async () => {
+  const plate = { ...BRICK, partId: '3020', name: 'Plate 2 x 4', quantity: 12 }
+  backend.parts['10300-1'] = [BRICK, plate]
+  await openApp(`/items/${backend.own({ condition: 'used' }).id}/inventory`)
+  fireEvent.changeText(await screen.findByLabelText('Find a part'), '2x4 red')
+  expect(screen.queryByText('Brick')).toBeNull()
+  fireEvent.press(screen.getByText('0/12'))
+  await screen.findByText('75% complete')
+
+  for (const [action, result] of [
+    ['Mark all found', '100% complete'],
+    ['Start again', '0% complete'],
+  ]) {
+    fireEvent.press(screen.getByText(action))
+    fireEvent.press(screen.getByText('Replace counts'))
+    expect(await screen.findByText(result)).toBeTruthy()
+  }
+})
+
 test('a set with no parts list shows no percent', async () => {
   await openApp(`/items/${backend.own({ condition: 'used' }).id}/inventory`)
   expect(await screen.findByText('No parts list')).toBeTruthy()

@@ -1,19 +1,25 @@
 import type { InventoryCheck } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, Row, Text } from '@/components/ui'
-import { colors, radius } from '@/theme'
+import { Column, Row, Text } from '@/components/ui'
+import { colors, radius, space } from '@/theme'
 
 interface Props {
   setName: string
   check: InventoryCheck
 }
 
-export function ProgressCard({ setName, check: { found, expected, percent } }: Props): ReactNode {
+export function ProgressSummary({
+  setName,
+  check: { found, expected, percent },
+}: Props): ReactNode {
   const tone = found === expected ? 'gain' : 'accent'
   return (
-    <Card label={setName}>
-      <Row spread wrap>
+    <Column gap="xs" style={styles.summary}>
+      <Text variant="label" numberOfLines={1}>
+        {setName}
+      </Text>
+      <Row spread wrap style={styles.figures}>
         <Text variant="figureLarge" color={tone}>
           {percent}% complete
         </Text>
@@ -24,11 +30,13 @@ export function ProgressCard({ setName, check: { found, expected, percent } }: P
       <View aria-hidden style={styles.track}>
         <View style={[styles.bar, { width: `${percent ?? 0}%`, backgroundColor: colors[tone] }]} />
       </View>
-    </Card>
+    </Column>
   )
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  figures: { rowGap: 0 },
   track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.outline },
   bar: { height: 6 },
 })
