@@ -1,6 +1,9 @@
 import { Readable } from 'node:stream'
 import { gzipSync } from 'node:zlib'
+import { stringify } from 'csv-stringify/sync'
+import fc from 'fast-check'
 import { expect, it } from 'vitest'
+import { inBatches } from '../src/db/batches'
 import { readTable } from '../src/imports/table/read-table'
 import { readSpelledDate } from '../src/imports/table/spelled-date'
 
@@ -11,7 +14,7 @@ const layout = {
 }
 
 async function read(content, maxBytes) {
-  const table = await readTable(() => Readable.from([Buffer.from(content)]), [layout], maxBytes)
+  const table = await readTable(Buffer.from(content), [layout], maxBytes)
   const rows = []
   for await (const row of table.rows()) rows.push(row)
   return rows
@@ -60,6 +63,49 @@ it('keeps an empty cell between tabs in its place', async () => {
 it('counts the lines inside a quoted cell', async () => {
   const rows = await read('setName,price\r\n"A\r\nB",1\r\n\r\nC,2')
   expect(rows.map(({ line }) => line)).toEqual([2, 5])
+})
+
+it('reads quotes as people type them', async () => {
+  const rows = await read('setName, price\n"Big" bus, "1,234.50"\n6" figure, ""\n"A, ""B""" ,2')
+  expect(rows.map((row) => [row.text('setName'), row.text('price')])).toEqual([
+    ['"Big" bus', '1,234.50'],
+    ['6" figure', null],
+    ['A, "B"', '2'],
+  ])
+})
+
+it.each([
+  ['to the end of the file', 'setName,price\nA,1\n"B,2\nC,3'],
+  ['to the next quoted cell', 'setName,price\nA,1\n"B,2\nC,3\n"D",4'],
+  ['past the limit for a row', `setName,price\nA,1\n"B${',2\nC'.repeat(2 ** 19)}`],
+])('names the line of a quote that runs on %s', async (_, content) => {
+  await expect(read(content)).rejects.toThrow('line 3')
+})
+
+it('reads back any cells, wherever the stream is cut', async () => {
+  const cell = fc
+    .string({ unit: fc.constantFrom('a', 'é', ' ', '"', ',', '\n') })
+    .map((text) => `${text}.`)
+  const tables = fc.array(fc.tuple(cell, cell))
+  const property = fc.asyncProperty(tables, fc.integer({ min: 2, max: 9 }), async (cells, size) => {
+    const text = stringify([['setName', 'price'], ...cells], {
+      record_delimiter: '\r\n',
+      quoted_match: '\n',
+    })
+    const pieces = [...inBatches([...Buffer.from(`\ufeff${text}`)], size)].map((piece) =>
+      Buffer.from(piece),
+    )
+    const table = await readTable(() => Readable.from(pieces), [layout])
+    const found = []
+    for await (const row of table.rows()) found.push(row.cells)
+    expect(found).toEqual(cells)
+  })
+  await fc.assert(property, { seed: 1, numRuns: 300 })
+})
+
+it('passes over a million empty lines', async () => {
+  const rows = await read(`setName,price${'\n\n,,,'.repeat(500_000)}\nA`)
+  expect(rows.map(({ line }) => line)).toEqual([1_000_002])
 })
 
 it('refuses an archive that unzips past the limit', async () => {

@@ -1,24 +1,15 @@
-import { pipeline } from 'node:stream'
 import { type DecimalMark, readTypedAmount } from '@set-tracker/domain'
-import { CsvError, type Options, parse } from 'csv-parse'
-import { parse as parseText } from 'csv-parse/sync'
+import { type CsvRecord, RecordSplitter, splitLine } from './csv-records'
 import { TableError } from './errors'
 import { type Column, Header } from './header'
 import { type Conventions, Row } from './row'
-import { type DateOrder, readSpelledDate } from './spelled-date'
-import { type OpenBytes, openText, type TextSource } from './text-stream'
+import { type DateOrder, provenDateOrder } from './spelled-date'
+import { type Bytes, openText, type TextSource } from './text-stream'
 
 const DELIMITERS = [',', ';', '\t', '|']
 const HEADER_WITHIN_LINES = 20
 const MAX_UNZIPPED_BYTES = 2 ** 30
-const LINE_BREAK = /\r\n|\n|\r/g
-const CSV_OPTIONS: Options = {
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_column_count: true,
-  relax_quotes: true,
-  ltrim: true,
-  max_record_size: 2 ** 20,
-}
+const LINE = /[^\r\n]*(?:\r\n|\n|\r|$)/y
 
 export interface TableLayout {
   matches(header: Header): boolean
@@ -35,6 +26,8 @@ export interface Table<Layout> {
   rowCount: number
   /** The rows below the header, less the empty ones. */
   rows: () => AsyncGenerator<Row>
+  /** The same rows, many at a time, which is much quicker for a large file. */
+  batches: () => AsyncGenerator<Row[]>
 }
 
 interface Heading<Layout> {
@@ -42,46 +35,54 @@ interface Heading<Layout> {
   header: Header
   delimiter: string
   line: number
+  /** The characters up to the end of the header's line. */
+  length: number
 }
 
 function findHeading<Layout extends TableLayout>(
   head: string,
   layouts: readonly Layout[],
 ): Heading<Layout> {
-  for (const [index, text] of head.split(LINE_BREAK, HEADER_WITHIN_LINES).entries()) {
-    const readings = DELIMITERS.map((delimiter) => {
-      const options = { ...CSV_OPTIONS, delimiter, skip_records_with_error: true }
-      return { delimiter, header: new Header(parseText(text, options)[0] ?? []) }
-    }).sort((left, right) => right.header.names.length - left.header.names.length)
+  const lines = new RegExp(LINE)
+  for (let line = 1; line <= HEADER_WITHIN_LINES; line++) {
+    const text = lines.exec(head)?.[0].replace(/[\r\n]/g, '') ?? ''
+    const readings = DELIMITERS.map((delimiter) => ({
+      delimiter,
+      header: new Header(splitLine(text, delimiter)),
+    })).sort((left, right) => right.header.names.length - left.header.names.length)
     for (const { delimiter, header } of readings) {
       const layout = layouts.find((each) => each.matches(header))
-      if (layout) return { layout, header, delimiter, line: index + 1 }
+      if (layout) return { layout, header, delimiter, line, length: lines.lastIndex }
     }
   }
   throw new TableError('No header line with the columns of a known layout was found.')
 }
 
-async function* readRows(
+async function* readBatches(
   text: TextSource,
   heading: Heading<unknown>,
   conventions: Conventions,
-): AsyncGenerator<Row> {
-  const parser = parse({ ...CSV_OPTIONS, delimiter: heading.delimiter, from_line: heading.line })
-  // A failure also destroys the parser, so the loop hears of it.
-  pipeline(text.chunks(), parser, () => undefined)
-  let nextLine = heading.line
-  for await (const cells of parser as AsyncIterable<string[]>) {
-    const line = nextLine++
-    for (const cell of cells) nextLine += cell.match(LINE_BREAK)?.length ?? 0
-    if (line > heading.line && cells.some((cell) => cell.trim() !== '')) {
-      yield new Row(line, cells, heading.header, conventions)
-    }
+): AsyncGenerator<Row[]> {
+  const splitter = new RecordSplitter(heading.delimiter, heading.line + 1)
+  const toRow = ({ line, cells }: CsvRecord): Row =>
+    new Row(line, cells, heading.header, conventions)
+  let position = 0
+  for await (const chunk of text.chunks()) {
+    yield splitter.push(chunk.slice(Math.max(0, heading.length - position))).map(toRow)
+    position += chunk.length
   }
+  yield splitter.end().map(toRow)
 }
 
 /** A file that shows both habits has none. */
 function sole<Value>(seen: Set<Value>, usual: Value | undefined): Value | undefined {
   return seen.size > 1 ? undefined : ([...seen][0] ?? usual)
+}
+
+function distinctCells(rows: readonly Row[], columns: readonly Column[]): Set<string> {
+  const cells = new Set<string>()
+  for (const column of columns) for (const row of rows) cells.add(row.text(column) ?? '')
+  return cells
 }
 
 async function survey(
@@ -93,18 +94,16 @@ async function survey(
   const orders = new Set<DateOrder>()
   let hasComma = false
   let rowCount = 0
-  for await (const row of readRows(text, heading, {})) {
-    rowCount++
-    for (const column of amountColumns) {
-      const cell = row.text(column) ?? ''
+  for await (const rows of readBatches(text, heading, {})) {
+    rowCount += rows.length
+    for (const cell of distinctCells(rows, amountColumns)) {
       const amount = readTypedAmount(cell)
       if (amount.kind === 'amount' && amount.mark) marks.add(amount.mark)
       hasComma ||= cell.includes(',')
     }
-    for (const column of dateColumns) {
-      const cell = row.text(column) ?? ''
-      const date = /^\d\d?\D/.test(cell) ? readSpelledDate(cell) : null
-      if (date?.kind === 'date' && date.order) orders.add(date.order)
+    for (const cell of distinctCells(rows, dateColumns)) {
+      const order = provenDateOrder(cell)
+      if (order) orders.add(order)
     }
   }
   const usualMark = heading.delimiter === ',' && !hasComma ? '.' : undefined
@@ -112,8 +111,6 @@ async function survey(
 }
 
 function explain(error: unknown): unknown {
-  if (error instanceof CsvError)
-    return new TableError(`The file is not whole CSV. ${error.message}`)
   if (!(error instanceof Error) || !('errno' in error)) return error
   return new TableError(`The file cannot be read to its end: ${error.message}.`)
 }
@@ -123,16 +120,20 @@ function explain(error: unknown): unknown {
  * It is read through once here, so a damaged file throws a TableError before any row is used.
  */
 export async function readTable<Layout extends TableLayout>(
-  open: OpenBytes,
+  bytes: Bytes,
   layouts: readonly Layout[],
   maxBytes = MAX_UNZIPPED_BYTES,
 ): Promise<Table<Layout>> {
   try {
-    const text = await openText(open, maxBytes)
+    const text = await openText(bytes, maxBytes)
     const heading = findHeading(text.head, layouts)
     const { rowCount, ...conventions } = await survey(text, heading)
     const { layout, header } = heading
-    return { layout, header, rowCount, rows: () => readRows(text, heading, conventions) }
+    const batches = (): AsyncGenerator<Row[]> => readBatches(text, heading, conventions)
+    async function* rows(): AsyncGenerator<Row> {
+      for await (const batch of batches()) yield* batch
+    }
+    return { layout, header, rowCount, rows, batches }
   } catch (error) {
     throw explain(error)
   }

@@ -8,7 +8,7 @@ import { RowError } from './errors'
 import { type Column, columnLabel, type Header } from './header'
 import { type DateOrder, readSpelledDate } from './spelled-date'
 
-const UNKNOWN = /^(|\{\?\}|-|#?n\/a|null)$/i
+const UNKNOWN = /^(|""|\{\?\}|-|#?n\/a|null)$/i
 const WHOLE_NUMBER = /^(-?\d{1,9}|\d{1,3}(?:[,.'’\s]\d{3}){1,2})(?:[.,]0{1,2})?$/
 const CURRENCY_SIGNS: Record<string, string> = { '€': 'EUR', '£': 'GBP', US$: 'USD' }
 const FLAGS = new Map([

@@ -6,12 +6,13 @@ dayjs.extend(customParseFormat)
 export type DateOrder = 'day-first' | 'month-first'
 
 export type SpelledDate =
-  /** `instant` is midnight UTC where no time is given; `order` is the one that the text proves. */
-  | { kind: 'date'; date: string; instant: string; order: DateOrder | null }
+  /** `instant` is midnight UTC where no time is given. */
+  | { kind: 'date'; date: string; instant: string }
   /** "03/07/2025" with nothing to settle it. */
   | { kind: 'ambiguous' }
   | { kind: 'invalid' }
 
+const LONGEST_DATE = 64
 const TIME =
   /(?:T|,?\s+)(\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?:\s?[AP]M)?)\s*(Z|UTC|GMT|[+-]\d{2}:?\d{2})?$/i
 const YEAR_FIRST = ['YYYY M D', 'YYYYMMDD']
@@ -36,21 +37,27 @@ function toWords(text: string): string {
 
 /** `usualOrder`, from a file's other rows or its maker's habit, settles only "03/07/2025". */
 export function readSpelledDate(text: string, usualOrder?: DateOrder): SpelledDate {
+  if (text.length > LONGEST_DATE) return { kind: 'invalid' }
   const [timeText = '', time = '0:00', zone = 'Z'] = TIME.exec(text) ?? []
   const words = toWords(text.slice(0, text.length - timeText.length))
-  const found = (date: string | null, order: DateOrder | null): SpelledDate => {
+  const found = (date: string | null): SpelledDate => {
     const instant = new Date(`${date?.replaceAll('-', '/')} ${time} ${zone}`)
     if (date === null || Number.isNaN(instant.getTime())) return { kind: 'invalid' }
-    return { kind: 'date', date, instant: instant.toISOString(), order }
+    return { kind: 'date', date, instant: instant.toISOString() }
   }
 
-  if (/^\d{4}/.test(words)) return found(parse(words, YEAR_FIRST), null)
-  if (/[a-z]/.test(words)) return found(parse(words, MONTH_NAMED), null)
+  if (/^\d{4}/.test(words)) return found(parse(words, YEAR_FIRST))
+  if (/[a-z]/.test(words)) return found(parse(words, MONTH_NAMED))
   const dayFirst = parse(words, ['D M YYYY', 'D M YY'])
   const monthFirst = parse(words, ['M D YYYY', 'M D YY'])
-  if (dayFirst === monthFirst) return found(dayFirst, null)
-  if (monthFirst === null) return found(dayFirst, 'day-first')
-  if (dayFirst === null) return found(monthFirst, 'month-first')
+  if (!dayFirst || !monthFirst || dayFirst === monthFirst) return found(dayFirst ?? monthFirst)
   if (!usualOrder) return { kind: 'ambiguous' }
-  return found(usualOrder === 'day-first' ? dayFirst : monthFirst, null)
+  return found(usualOrder === 'day-first' ? dayFirst : monthFirst)
+}
+
+/** "25/03/2025" can only be day first. */
+export function provenDateOrder(text: string): DateOrder | null {
+  const [, first, second] = /^(\d\d?)[\s./-]+(\d\d?)[\s./-]+\d\d/.exec(text)?.map(Number) ?? []
+  if (!first || !second || Math.min(first, second) > 12 || Math.max(first, second) > 31) return null
+  return first > 12 ? 'day-first' : second > 12 ? 'month-first' : null
 }
