@@ -37,7 +37,7 @@ export function AccountActions({ email }: { email: string }): ReactNode {
           message={
             unsentCount > 0 ? unsentWarning(unsentCount) : 'Your changes have now been sent.'
           }
-          confirmLabel="Sign out anyway"
+          confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Sign out now'}
           busy={signOut.isPending}
           onConfirm={() => signOut.mutate()}
           onCancel={dismiss}

@@ -21,6 +21,7 @@ export function CodeStep({ sent: { email, delivery }, onChangeAddress }: Props):
     if (verify.isPending) return
     const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH)
     setCode(digits)
+    verify.reset()
     if (digits.length < SIGN_IN_CODE_LENGTH) return
     resend.reset()
     verify.mutate(digits, { onError: () => setCode('') })
@@ -34,6 +35,9 @@ export function CodeStep({ sent: { email, delivery }, onChangeAddress }: Props):
 
   return (
     <Column gap="md">
+      <Text role="heading" variant="title">
+        Enter your code
+      </Text>
       <Text>
         {delivery === 'email'
           ? `We sent a code to ${email}.`
@@ -70,7 +74,7 @@ export function CodeStep({ sent: { email, delivery }, onChangeAddress }: Props):
           )}
         />
       </Field>
-      <Row spread wrap>
+      <Row spread wrap style={styles.links}>
         <Button
           compact
           kind="link"
@@ -85,6 +89,8 @@ export function CodeStep({ sent: { email, delivery }, onChangeAddress }: Props):
 }
 
 const styles = StyleSheet.create({
+  // Takes back the buttons' padding, so that their words line up with the field.
+  links: { marginHorizontal: -space.md },
   cells: { gap: space.sm },
   cell: {
     flex: 1,

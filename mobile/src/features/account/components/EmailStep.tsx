@@ -38,9 +38,13 @@ export function EmailStep({ initialEmail, onSent }: Props): ReactNode {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
+            ref={field.ref}
             value={field.value}
             error={fieldState.error?.message ?? request.error?.message}
-            onChangeText={field.onChange}
+            onChangeText={(text) => {
+              if (request.isError) request.reset()
+              field.onChange(text)
+            }}
             onSubmitEditing={submit}
           />
         )}

@@ -17,9 +17,10 @@ export function ProfileScreen(): ReactNode {
         <SettingsCard user={user} />
         <Card label="What is stored about you">
           <Text variant="detail">
-            The server keeps your e-mail address, settings and notification token, your collection
-            with its value history and parts checks, and your watches and alerts. Scanned photos are
-            not kept. This device keeps a copy for use offline until you sign out.
+            The server keeps your e-mail address, settings and notification token; your collection
+            with its value history, parts checks and list of imports; your watches and alerts; and
+            sets that you opened, to refresh their prices. Scanned photos and imported files are not
+            kept. This device keeps a copy for use offline until you sign out.
           </Text>
         </Card>
         <Card label="An unofficial app">

@@ -8,6 +8,24 @@ import type { SentCode } from '../hooks/useSignIn'
 import { CodeStep } from './CodeStep'
 import { EmailStep } from './EmailStep'
 
+function Welcome({ isReturning }: { isReturning: boolean }): ReactNode {
+  return (
+    <Column gap="sm" style={styles.welcome}>
+      <View style={styles.mark}>
+        <ScanBarcode size={32} color={colors.accent} />
+      </View>
+      <Text role="heading" variant="title">
+        Set Tracker
+      </Text>
+      <Text color="secondary">
+        {isReturning
+          ? 'Your session has ended. Sign in again to carry on where you left off.'
+          : 'Scan a box, see what it is worth, and follow the value of your collection.'}
+      </Text>
+    </Column>
+  )
+}
+
 export function SignInScreen(): ReactNode {
   const lastEmail = useSessionStore((session) => session.user?.email)
   const [email, setEmail] = useState(lastEmail ?? '')
@@ -21,24 +39,17 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen>
       <ScreenScroll>
-        <Column gap="sm" style={styles.welcome}>
-          <View style={styles.mark}>
-            <ScanBarcode size={32} color={colors.accent} />
-          </View>
-          <Text role="heading" variant="title">
-            Set Tracker
-          </Text>
-          <Text color="secondary">
-            {lastEmail
-              ? 'Your session has ended. Sign in again to carry on where you left off.'
-              : 'Scan a box, see what it is worth, and follow the value of your collection.'}
-          </Text>
-        </Column>
         {sent ? (
           <CodeStep sent={sent} onChangeAddress={() => setSent(null)} />
         ) : (
-          <EmailStep initialEmail={email} onSent={showCodeStep} />
+          <>
+            <Welcome isReturning={lastEmail !== undefined} />
+            <EmailStep initialEmail={email} onSent={showCodeStep} />
+          </>
         )}
+        <Text variant="detail" centered style={styles.footnote}>
+          An unofficial app, not endorsed by the maker of the sets.
+        </Text>
       </ScreenScroll>
     </Screen>
   )
@@ -46,6 +57,7 @@ export function SignInScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   welcome: { marginBottom: space.md },
+  footnote: { marginTop: 'auto' },
   mark: {
     alignSelf: 'flex-start',
     padding: space.md,

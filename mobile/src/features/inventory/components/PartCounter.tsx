@@ -23,7 +23,7 @@ export const PartCounter = memo(function PartCounter({
   return (
     <Row gap="snug" style={styles.row}>
       <Picture url={imageUrl} placeholder={ToyBrick} />
-      <Column grow>
+      <Column grow gap="xs">
         <Text variant="name">{name}</Text>
         <Row wrap gap="xs" style={styles.controls}>
           <Text variant="detail" style={styles.detail}>
