@@ -79,7 +79,10 @@ test('a search opened from Scan has no filters', async ({ page }) => {
   await expect(page.getByText('2 sets')).toBeVisible()
 })
 
-test('scrolling loads later pages of results', async ({ page, db }) => {
+test('scrolling loads later pages, and the list keeps its place behind a set', async ({
+  page,
+  db,
+}) => {
   for (let n = 1; n <= 70; n++)
     await seedSet(db, { setNumber: `${n}-1`, name: `Castle ${n}`, year: 2020 - n })
   await page.getByRole('tab', { name: 'Explore' }).click()
@@ -88,4 +91,9 @@ test('scrolling loads later pages of results', async ({ page, db }) => {
     await page.mouse.wheel(0, 2000)
     await expect(page.getByText('Castle 70')).toBeVisible({ timeout: 500 })
   }).toPass()
+
+  const lastRow = page.getByRole('button', { name: /Castle 70/ })
+  await lastRow.click()
+  await page.getByRole('button', { name: 'Back', exact: true }).click()
+  await expect(lastRow).toBeInViewport()
 })

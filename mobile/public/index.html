@@ -26,9 +26,14 @@
         outline: 2px solid #f1f5f9;
         outline-offset: 1px;
       }
-      :is(input, textarea):focus-visible {
-        outline-color: #0ea5e9;
+      :is(input, textarea):focus-within {
+        outline: 2px solid #0ea5e9;
         outline-offset: -1px;
+      }
+      /* A screen left behind takes no focus, and keeps its layout so that its list keeps its place. */
+      [aria-hidden='true']:has(main) {
+        display: flex !important;
+        visibility: hidden;
       }
       /* A switch's invisible input reaches past its track, to fit a thumb. */
       input[role='switch'] {

@@ -69,7 +69,7 @@ export function NewsScreen(): ReactNode {
             data={articles}
             keyExtractor={(article) => article.id}
             renderItem={({ item }) => <ArticleCard article={item} />}
-            contentContainerStyle={screenContent}
+            contentContainerStyle={styles.list}
             maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={empty}
             refreshControl={
@@ -90,5 +90,6 @@ export function NewsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  list: { ...screenContent, flexGrow: 1 },
   filters: { paddingHorizontal: space.md, paddingVertical: space.sm },
 })

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Button, Row, Touchable } from '@/components/ui'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { colors, radius, space } from '@/theme'
 
 interface Props {
@@ -15,12 +16,13 @@ interface Props {
 }
 
 export function CaptureBar({ isReady, isBusy, onType, onSearch, onCapture }: Props): ReactNode {
+  const isNarrow = useIsNarrow()
   return (
-    <Row gap="md" style={styles.bar}>
+    <Row gap={isNarrow ? 'xs' : 'md'} style={styles.bar}>
       <Button
         compact
         kind="neutral"
-        icon={Keyboard}
+        icon={isNarrow ? undefined : Keyboard}
         label="Type it"
         style={styles.side}
         onPress={onType}
@@ -41,7 +43,7 @@ export function CaptureBar({ isReady, isBusy, onType, onSearch, onCapture }: Pro
       <Button
         compact
         kind="neutral"
-        icon={Search}
+        icon={isNarrow ? undefined : Search}
         label="Search"
         style={styles.side}
         onPress={onSearch}
@@ -54,7 +56,7 @@ const RING_SIDE = 76
 
 const styles = StyleSheet.create({
   bar: { minHeight: RING_SIDE },
-  side: { flex: 1, paddingHorizontal: space.sm, backgroundColor: colors.scrim },
+  side: { flex: 1, paddingHorizontal: 0, backgroundColor: colors.scrim },
   ring: {
     width: RING_SIDE,
     height: RING_SIDE,

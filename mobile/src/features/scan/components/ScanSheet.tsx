@@ -37,19 +37,19 @@ export function ScanSheet({ scanner }: { scanner: Scanner }): ReactNode {
         </Dialog>
       )
     case 'problem': {
-      const { title, advice } = PROBLEMS[sheet.problem]
-      const isUnknown = sheet.problem === 'not-in-catalogue'
+      const { title, advice, steps } = PROBLEMS[sheet.problem]
+      const buttons = {
+        scan: { label: 'Scan again', onPress: close },
+        type: { label: 'Type the code', onPress: () => show({ kind: 'typing' }) },
+        search: { label: 'Search by name or number', onPress: () => search() },
+      }
       return (
         <Dialog title={title} onClose={close}>
           <Text>{advice}</Text>
           <Column gap="sm">
-            {!isUnknown && <Button label="Scan again" onPress={close} />}
-            <Button
-              kind={isUnknown ? 'primary' : 'neutral'}
-              label="Search by name or number"
-              onPress={() => search()}
-            />
-            <Button kind="neutral" label="Type the code" onPress={() => show({ kind: 'typing' })} />
+            {steps.map((step, rank) => (
+              <Button key={step} kind={rank === 0 ? 'primary' : 'neutral'} {...buttons[step]} />
+            ))}
           </Column>
         </Dialog>
       )

@@ -7,7 +7,7 @@ import { readPrice } from '@/services/typed-price'
 import { groupBoxes, type TrayLine } from '../tray'
 import { removeBoxes, useTray } from '../tray-store'
 
-/** Adds every known box. Each line leaves the tray once it is saved, so a refused one stays. */
+/** Adds every known box. A line that is refused stays in the tray. */
 export function useSaveTray(): UseMutationResult<void, Error, void> {
   const { boxes, condition, prices } = useTray()
   const { currency } = usePricingContext()
@@ -30,11 +30,14 @@ export function useSaveTray(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       const lines = groupBoxes(boxes).flatMap((line) => (line.set ? [itemOf(line, line.set)] : []))
-      await Promise.all(
-        lines.map(({ item, boxIds }) => addItems([item]).then(() => removeBoxes(boxIds))),
-      )
-      const count = lines.flatMap(({ boxIds }) => boxIds).length
-      toast.success(`Added ${formatCount(count, 'box', 'boxes')} to your collection`)
+      const saves = await Promise.allSettled(lines.map(({ item }) => addItems([item])))
+      const savedIds = lines
+        .filter((_, index) => saves[index]?.status === 'fulfilled')
+        .flatMap(({ boxIds }) => boxIds)
+      removeBoxes(savedIds)
+      const refusal = saves.find((save) => save.status === 'rejected')
+      if (refusal) throw refusal.reason
+      toast.success(`Added ${formatCount(savedIds.length, 'box', 'boxes')} to your collection`)
     },
   })
 }

@@ -1,12 +1,12 @@
 import { formatCount, formatDate, type SetDetail, type SetSummary } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { describeSet } from '@/components/sets/SetRow'
 import { Column, Picture, Row, Text } from '@/components/ui'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { Rating } from './Rating'
 
-const NARROW_BELOW = 360
 /** A longer name would push the prices down the screen at the full size. */
 const LONG_NAME = 40
 
@@ -17,8 +17,7 @@ function describeExit({ status, exitDate }: SetDetail, now: Date): string | null
 
 export function SetHeading({ set, detail }: { set: SetSummary; detail?: SetDetail }): ReactNode {
   const { now } = usePricingContext()
-  const { width, fontScale } = useWindowDimensions()
-  const isNarrow = width / fontScale < NARROW_BELOW
+  const isNarrow = useIsNarrow()
   const minifigCount = detail?.minifigCount ?? null
   const contents = [
     set.pieces !== null && formatCount(set.pieces, 'piece'),

@@ -5,14 +5,10 @@ import Newspaper from 'lucide-react-native/icons/newspaper'
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode'
 import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { enableScreens } from 'react-native-screens'
 import { useAlertsBadge } from '@/features/alerts'
 import { colors, space, textStyles } from '@/theme'
-
-// Off by default in a browser, where the keyboard would then walk through the tabs left behind.
-if (Platform.OS === 'web') enableScreens()
 
 const BAR_HEIGHT = 62
 
