@@ -1,7 +1,20 @@
-import { type OwnedItem, type SetSummary, toAmountOrNull } from '@set-tracker/domain'
+import { type Holding, type OwnedItem, type SetSummary, toAmountOrNull } from '@set-tracker/domain'
+import { inBatches } from '../db/batches'
 import type { Database } from '../db/database'
 import type { OwnedItemRow } from '../db/tables/collection'
 import { findSetSummaries } from './set-summaries'
+
+const HOLDING_COLUMNS = [
+  'set_number',
+  'condition',
+  'quantity',
+  'purchase_price_minor',
+  'currency',
+] as const
+
+type HoldingRow = Pick<OwnedItemRow, (typeof HOLDING_COLUMNS)[number]>
+type VersionedRow = OwnedItemRow & { version: number }
+type SetsByNumber = ReadonlyMap<string, SetSummary>
 
 /** Stands in for a set that an operator removed by hand, so that its purchases still show. */
 function unlistedSet(setNumber: string): SetSummary {
@@ -18,32 +31,42 @@ function unlistedSet(setNumber: string): SetSummary {
   }
 }
 
-export function toOwnedItem(row: OwnedItemRow, sets: ReadonlyMap<string, SetSummary>): OwnedItem {
+export function toHolding(
+  row: HoldingRow,
+  sets: SetsByNumber,
+): Pick<OwnedItem, keyof Holding | 'setNumber'> {
   return {
-    id: row.id,
-    userId: row.user_id,
     setNumber: row.set_number,
     condition: row.condition,
     quantity: row.quantity,
     purchasePrice: toAmountOrNull(row.purchase_price_minor, row.currency),
     currency: row.currency,
-    purchaseDate: row.purchase_date,
-    notes: row.notes,
-    createdAt: row.created_at,
-    updatedAt: row.updated_at,
     set: sets.get(row.set_number) ?? unlistedSet(row.set_number),
   }
 }
 
+export function toOwnedItem(row: OwnedItemRow, sets: SetsByNumber): OwnedItem {
+  return {
+    id: row.id,
+    userId: row.user_id,
+    purchaseDate: row.purchase_date,
+    notes: row.notes,
+    createdAt: row.created_at,
+    updatedAt: row.updated_at,
+    ...toHolding(row, sets),
+  }
+}
+
+function liveItems(db: Database, userId: string) {
+  return db.selectFrom('owned_items').where('user_id', '=', userId).where('deleted_at', 'is', null)
+}
+
+function inListOrder(db: Database, userId: string) {
+  return liveItems(db, userId).orderBy('created_at').orderBy('id')
+}
+
 export async function listOwnedItems(db: Database, userId: string): Promise<OwnedItem[]> {
-  const rows = await db
-    .selectFrom('owned_items')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('deleted_at', 'is', null)
-    .orderBy('created_at')
-    .orderBy('id')
-    .execute()
+  const rows = await inListOrder(db, userId).selectAll().execute()
   const sets = await findSetSummaries(
     db,
     rows.map((row) => row.set_number),
@@ -51,12 +74,41 @@ export async function listOwnedItems(db: Database, userId: string): Promise<Owne
   return rows.map((row) => toOwnedItem(row, sets))
 }
 
-export async function countLiveItems(db: Database, userId: string): Promise<number> {
-  const { count } = await db
+/** Only the columns that valuation needs, since reading rows is most of a snapshot's cost. */
+export function listHoldingRows(db: Database, userId: string): Promise<HoldingRow[]> {
+  return liveItems(db, userId).select(HOLDING_COLUMNS).execute()
+}
+
+export function listItemVersions(
+  db: Database,
+  userId: string,
+): Promise<{ id: string; version: number }[]> {
+  return inListOrder(db, userId).select(['id', 'version']).execute()
+}
+
+/** Changes with every write to any of the user's items. */
+export async function sumItemVersions(db: Database, userId: string): Promise<number> {
+  const { sum } = await db
     .selectFrom('owned_items')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .select((eb) => eb.fn.sum<number | null>('version').as('sum'))
     .where('user_id', '=', userId)
-    .where('deleted_at', 'is', null)
+    .executeTakeFirstOrThrow()
+  return sum ?? 0
+}
+
+export async function findItemRows(db: Database, ids: readonly string[]): Promise<VersionedRow[]> {
+  const rows: VersionedRow[] = []
+  for (const batch of inBatches(ids)) {
+    rows.push(
+      ...(await db.selectFrom('owned_items').selectAll().where('id', 'in', batch).execute()),
+    )
+  }
+  return rows
+}
+
+export async function countLiveItems(db: Database, userId: string): Promise<number> {
+  const { count } = await liveItems(db, userId)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow()
   return count
 }

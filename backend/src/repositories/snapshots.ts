@@ -111,10 +111,35 @@ export async function listSnapshots(
 }
 
 /** Everyone who has ever added an item. */
-export function listCollectors(db: Database): Promise<{ id: string; currency: string }[]> {
-  return db
-    .selectFrom('users')
-    .select(['id', 'currency'])
-    .where('id', 'in', db.selectFrom('owned_items').select('user_id'))
+export async function markCollectorsDue(db: Database): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ is_snapshot_due: 1 })
+    .where((eb) =>
+      eb.exists(eb.selectFrom('owned_items').select('id').whereRef('user_id', '=', 'users.id')),
+    )
     .execute()
+}
+
+export async function listDueCollectors(db: Database, limit: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where('is_snapshot_due', '=', 1)
+    .limit(limit)
+    .execute()
+  return rows.map(({ id }) => id).sort()
+}
+
+/** Lowers the user's flag, which holds back their edits until the transaction ends. */
+export function claimSnapshot(
+  transaction: Database,
+  userId: string,
+): Promise<{ currency: string } | undefined> {
+  return transaction
+    .updateTable('users')
+    .set({ is_snapshot_due: 0 })
+    .where('id', '=', userId)
+    .returning('currency')
+    .executeTakeFirst()
 }

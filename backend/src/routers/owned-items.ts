@@ -1,20 +1,15 @@
-import { createHash } from 'node:crypto'
 import { ownedItemsApi } from '@set-tracker/domain'
-import {
-  addOwnedItem,
-  changeOwnedItem,
-  readCollection,
-  removeOwnedItem,
-} from '../services/owned-items'
+import { collectionReader } from '../services/collection-reply'
+import { addOwnedItem, changeOwnedItem, removeOwnedItem } from '../services/owned-items'
 import { route, type Router } from './route'
 
 export const ownedItemsRouter: Router = (api, context) => {
+  const readCollection = collectionReader(context)
   route(api, ownedItemsApi.listOwnedItems, async ({ user, request, reply }) => {
-    const body = Buffer.from(JSON.stringify(await readCollection(context, user)))
-    const etag = `"${createHash('sha256').update(body).digest('base64url')}"`
+    const { json, etag } = await readCollection(user)
     reply.headers({ etag, 'cache-control': 'private, no-cache' })
     if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send()
-    return reply.type('application/json; charset=utf-8').send(body)
+    return reply.type('application/json; charset=utf-8').send(json)
   })
   route(api, ownedItemsApi.createOwnedItem, ({ user, body }) => addOwnedItem(context, user, body))
   route(api, ownedItemsApi.updateOwnedItem, ({ user, params, body }) =>

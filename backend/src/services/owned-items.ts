@@ -1,22 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import {
-  addDays,
-  decimalToMinor,
   type EditStamp,
-  type EndpointReply,
   type EndpointRequest,
   MAX_OWNED_ITEMS,
-  MAX_PRICE_MINOR,
-  type Money,
   type OwnedItem,
-  type OwnedItemFields,
   type ownedItemsApi,
-  toAmount,
-  toAmountOrNull,
-  toMinor,
   type User,
-  utcDate,
-  valuePortfolio,
 } from '@set-tracker/domain'
 import { invalidRequest, notFound, RequestError } from '../core/errors'
 import type { Database } from '../db/database'
@@ -25,13 +14,13 @@ import {
   countLiveItems,
   findItemRow,
   insertItemRow,
-  listOwnedItems,
   replaceItemRow,
   toOwnedItem,
   withCollectionLock,
 } from '../repositories/owned-items'
 import { findSetSummaries } from '../repositories/set-summaries'
 import type { Context } from './context'
+import { toColumns } from './item-columns'
 import { judgeWrite, stampRow, writeOf } from './last-write'
 
 type Api = typeof ownedItemsApi
@@ -65,54 +54,9 @@ async function requireRoom(db: Database, user: User): Promise<void> {
   )
 }
 
-function priceInMinor(price: number, currency: string): number {
-  if (toMinor(price, currency) > MAX_PRICE_MINOR) {
-    const limit = toAmount(MAX_PRICE_MINOR, currency).toLocaleString('en')
-    throw invalidRequest(`The price can be at most ${limit} ${currency}.`)
-  }
-  return decimalToMinor(price.toFixed(6), currency)
-}
-
-function toColumns(fields: OwnedItemFields, now: Date) {
-  const { setNumber, condition, quantity, purchasePrice, currency, purchaseDate, notes } = fields
-  // East of Greenwich it may be tomorrow already.
-  if (purchaseDate !== null && purchaseDate > addDays(utcDate(now), 1)) {
-    throw invalidRequest('The purchase date cannot be in the future.')
-  }
-  return {
-    set_number: setNumber,
-    condition,
-    quantity,
-    purchase_price_minor: purchasePrice === null ? null : priceInMinor(purchasePrice, currency),
-    currency,
-    purchase_date: purchaseDate,
-    notes,
-  }
-}
-
 function tellDeviceItLost({ deviceId }: EditStamp): void {
   if (deviceId === undefined) return
   throw new RequestError(409, 'superseded', 'A later change from another device was kept.')
-}
-
-export async function readCollection(
-  { db, now }: Context,
-  user: User,
-): Promise<EndpointReply<Api['listOwnedItems']>> {
-  const items = await listOwnedItems(db, user.id)
-  const { totals } = valuePortfolio(items, { currency: user.currency, now: now() })
-  const amountOf = (money: Money | null): number | null =>
-    money && toAmountOrNull(money.minor, money.currency)
-  return {
-    items,
-    totals: totals.map(({ currency, value, cost, gain, gainPercent }) => ({
-      currency,
-      value: amountOf(value),
-      cost: amountOf(cost),
-      gain: amountOf(gain),
-      gainPercent,
-    })),
-  }
 }
 
 export function addOwnedItem({ db, now }: Context, user: User, item: NewItem): Promise<OwnedItem> {

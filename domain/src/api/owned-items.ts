@@ -46,6 +46,7 @@ export const totalSchema = z.object({
   gain: z.number().nullable(),
   gainPercent: z.number().nullable(),
 })
+export type Total = z.infer<typeof totalSchema>
 
 /** How long ago the edit was made, so that "last write" needs no trust in a device's clock. */
 export const editAgeSchema = z.coerce.number<number>().min(0).optional()

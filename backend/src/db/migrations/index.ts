@@ -9,6 +9,7 @@ import { createWatches } from './0007-watches'
 import { createNews } from './0008-news'
 import { createJobs } from './0009-jobs'
 import { createSources } from './0010-sources'
+import { trackChanges } from './0013-change-tracking'
 import { addCountTimes } from './0014-count-times'
 import type { Engine, Migration } from './migration'
 
@@ -24,6 +25,7 @@ const migrations: Record<string, Migration> = {
   '0008-news': createNews,
   '0009-jobs': createJobs,
   '0010-sources': createSources,
+  '0013-change-tracking': trackChanges,
   '0014-count-times': addCountTimes,
 }
 

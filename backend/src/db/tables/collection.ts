@@ -1,4 +1,5 @@
 import type { ItemCondition } from '@set-tracker/domain'
+import type { Generated } from 'kysely'
 
 export interface OwnedItemRow {
   id: string
@@ -31,6 +32,7 @@ export interface InventoryProgressRow {
 }
 
 export interface CollectionTables {
-  owned_items: OwnedItemRow
+  /** A trigger gives `version` a new random value at every write. */
+  owned_items: OwnedItemRow & { version: Generated<number> }
   inventory_progress: InventoryProgressRow
 }

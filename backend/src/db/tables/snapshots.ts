@@ -21,6 +21,8 @@ export interface SnapshotPositionsRow {
 }
 
 export interface SnapshotsTables {
+  /** Triggers raise the flag at every write to the user's items. */
+  users: { is_snapshot_due: Generated<Flag> }
   snapshot_positions: SnapshotPositionsRow
   portfolio_snapshots: PortfolioSnapshotRow
 }
