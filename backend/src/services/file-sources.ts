@@ -4,6 +4,7 @@ import type { FileReport } from '../imports/file-report'
 import { fileName } from '../imports/import-file'
 import { listFileVersions, saveFileVersion } from '../repositories/source-files'
 import { type FetchedFile, withChangedFiles } from '../sources/changed-files'
+import { withoutSecrets } from '../sources/credentials'
 import { oneLine, SourceError } from '../sources/source-error'
 import type { FileSource } from '../sources/sources-file'
 import { importFiles, type ImportReport } from './catalogue-import'
@@ -20,9 +21,9 @@ export interface FileSourceOptions {
   onImported?: (report: ImportReport) => void
 }
 
-export function requireNoRefusal(reports: readonly FileReport[]): void {
+export function requireNoRefusal({ auth }: FileSource, reports: readonly FileReport[]): void {
   const refusals = reports.flatMap(({ name, refusal }) => (refusal ? `${name}: ${refusal}` : []))
-  if (refusals.length > 0) throw new SourceError(oneLine(refusals.join(' ')))
+  if (refusals.length > 0) throw new SourceError(oneLine(withoutSecrets(refusals.join(' '), auth)))
 }
 
 function summarise(reports: readonly FileReport[]): string {
@@ -49,7 +50,7 @@ async function importChanged(
   for (const { file, version } of changed) {
     if (!refused.includes(fileName(file))) await saveFileVersion(context.db, source.name, version)
   }
-  requireNoRefusal(report.files)
+  requireNoRefusal(source, report.files)
   return report.isUnchanged ? UNCHANGED : summarise(report.files)
 }
 

@@ -17,7 +17,7 @@ import { readBudget } from '../repositories/price-budgets'
 import { listPastLookups, type PastLookup } from '../repositories/price-lookups'
 import { accountShareOf, allowanceOf, waitMs } from '../sources/budget'
 import { byLookupKey, standingOf } from '../sources/lookups'
-import type { PriceApi } from '../sources/price-api-settings'
+import { canAskAbout, type PriceApi } from '../sources/price-api-settings'
 import { readSources } from '../sources/sources-file'
 import type { Context } from './context'
 
@@ -71,7 +71,9 @@ export function refreshRequests(context: Context): RequestRefresh {
   async function request(user: Opener, set: PricedSet): Promise<boolean> {
     const now = context.now()
     const { setNumber } = set
-    const candidates = priceApis.filter((api) => awaitsPrice(api, set, user, [], now))
+    const candidates = priceApis.filter(
+      (api) => canAskAbout(api, setNumber) && awaitsPrice(api, set, user, [], now),
+    )
     if (candidates.length === 0) return false
 
     const account = { userId: user.id, today: utcDate(now) }

@@ -29,7 +29,7 @@ export function checkFileSource({ settings, now }: Context, source: FileSource):
       const rows = formatCount(checked?.table.rowCount ?? 0, 'row')
       lines.push(`${report.name}: ${rows} of ${report.layout}`)
     }
-    requireNoRefusal(reports)
+    requireNoRefusal(source, reports)
     return lines.join('\n  ')
   })
 }

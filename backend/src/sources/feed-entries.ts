@@ -12,7 +12,7 @@ export interface FeedEntry {
   categories: (string | undefined)[]
 }
 
-function parse(text: string): ReturnType<typeof parseFeed> {
+function parse(text: string): ReturnType<typeof parseFeed<string>> {
   try {
     return parseFeed(text)
   } catch {

@@ -4,7 +4,7 @@ import type { Interest, SetQuote } from '../repositories/price-interests'
 import type { Lookup, PastLookup } from '../repositories/price-lookups'
 import { accountShareOf, type AccountShare, type Allowance, startOfDay } from './budget'
 import { byLookupKey, lookupKey, type Standing, standingOf, type WantedPrice } from './lookups'
-import type { PriceApi } from './price-api-settings'
+import { canAskAbout, type PriceApi } from './price-api-settings'
 
 /** Lowest first. */
 const RANKS = { ownedCondition: 0, owned: 1, watched: 2, opened: 3 }
@@ -108,7 +108,8 @@ function listWants(api: PriceApi, inputs: QueueInputs): Want[] {
     })
   }
 
-  return [...groupBy(inputs.interests, (interest) => interest.userId).values()].flatMap((all) => {
+  const interests = inputs.interests.filter(({ setNumber }) => canAskAbout(api, setNumber))
+  return [...groupBy(interests, (interest) => interest.userId).values()].flatMap((all) => {
     const { counted, urgent } = withinShare(all, share, today)
     const wants = counted.flatMap((interest) => wantsOf(interest, urgent.has(interest)))
     const urgentKeys = new Set(wants.filter((want) => want.isUrgent).map(({ key }) => key))

@@ -1,4 +1,4 @@
-import { FALLBACK_CURRENCY, isCurrency } from '@set-tracker/domain'
+import { bareSetNumber, FALLBACK_CURRENCY, isCurrency } from '@set-tracker/domain'
 import { z } from 'zod'
 import { authSchema, requiredText, sourceName, timeoutSeconds, webAddress } from './source-fields'
 
@@ -53,6 +53,12 @@ export type PriceApi = z.infer<typeof fields>
 /** Whether the new and the used price each take a request. */
 export function asksPerCondition({ url }: PriceApi): boolean {
   return url.includes('{condition}')
+}
+
+/** A bare number stands for a set's first variant, so it would bring the others a wrong price. */
+export function canAskAbout({ url }: PriceApi, setNumber: string): boolean {
+  const bare = bareSetNumber(setNumber)
+  return url.includes('{setNumber}') || [bare, `${bare}-1`].includes(setNumber)
 }
 
 function checkAgreement(api: PriceApi, context: z.RefinementCtx): void {

@@ -14,11 +14,11 @@ function priceDates({ quotes }: OpenedSetDetail): string {
   return quotes.map(({ fetchedAt }) => fetchedAt).join()
 }
 
-/** When a price that was being waited for has landed, whatever else shows it is read again. */
+/** When a new price has landed, whatever else shows it is read again. */
 async function fetchSet(setNumber: string): Promise<OpenedSetDetail> {
   const before = queryClient.getQueryData<OpenedSetDetail>(setQueryKey(setNumber))
   const set = await callApi(setsApi.getSet, { params: { setNumber } })
-  if (before?.refreshPending && priceDates(before) !== priceDates(set)) {
+  if (before && priceDates(before) !== priceDates(set)) {
     for (const queryKey of [ownedItemsKey, ['portfolio-history'], ['price-history', setNumber]]) {
       void queryClient.invalidateQueries({ queryKey })
     }
