@@ -95,18 +95,18 @@ export function PriceCards({
           </Card>
         ))}
       </Row>
-      {sources.length > 0 && (
+      {(sources.length > 0 || isUpdating) && (
         <Row wrap>
           {sources.includes(SAMPLE_SOURCE) && <Badge label={SAMPLE_SOURCE} />}
           {realSources.length > 0 && (
             <Text variant="detail">Prices from {realSources.join(', ')}</Text>
           )}
+          {isUpdating && (
+            <Text variant="detail" color="accent" aria-live="polite">
+              Updating price…
+            </Text>
+          )}
         </Row>
-      )}
-      {isUpdating && (
-        <Text variant="detail" aria-live="polite">
-          Updating price…
-        </Text>
       )}
     </Column>
   )
