@@ -143,3 +143,41 @@ test('a minifigure is found by name, and lists its sets with counts', async () =
   expect((await read('/minifigs')).items).toMatchObject([{ name: 'Doc Brown', quantity: 2 }])
   expect((await get('/minifigs/fig-2')).status).toBe(404)
 })
+
+test('a set that was looked up before shows what any writer has changed since', async () => {
+  const { db, get, read } = await withSet({ barcodes: ['0673419355681'], newPrice: 200 })
+  const readBothWays = async () => [
+    await read(),
+    ...(await get('/sets/by-barcode/673419355681')).body.items,
+  ]
+  await readBothWays()
+  await db.updateTable('sets').set({ status: 'retiring_soon', in_stock: 1 }).execute()
+  const edited = { status: 'retiring_soon', inStock: true }
+  expect(await readBothWays()).toMatchObject([edited, edited])
+
+  await db.updateTable('price_quotes').set({ price_minor: 21000 }).execute()
+  const repriced = { quotes: [{ price: 210 }] }
+  expect(await readBothWays()).toMatchObject([repriced, repriced])
+
+  await db.deleteFrom('sets').execute()
+  expect((await get('/sets/10300-1')).status).toBe(404)
+  expect((await get('/sets/by-barcode/673419355681')).status).toBe(404)
+})
+
+test('look-ups that arrive together each get their own set, in their own currency', async () => {
+  const { db, signIn } = await testApp()
+  await seedSet(db, { retailPrice: 199.99, barcodes: ['0673419355681'] })
+  await seedSet(db, { setNumber: '21103-1', retailPrice: 34.99, barcodes: ['5702017416588'] })
+  const inEuros = { set_number: '10300-1', currency: 'EUR', price_minor: 16999 }
+  await db.insertInto('retail_prices').values(inEuros).execute()
+  const [american, european] = [await signIn(), await signIn('europe@example.com')]
+  await european.put('/me', { currency: 'EUR' })
+
+  const replies = await Promise.all(
+    ['673419355681', '5702017153186', '5702017416588'].flatMap((code) =>
+      [american, european].map((client) => client.get(`/sets/by-barcode/${code}`)),
+    ),
+  )
+  const answers = replies.map(({ status, body }) => body.items?.[0].retailPrice ?? status)
+  expect(answers).toEqual([199.99, 169.99, 404, 404, 34.99, 34.99])
+})

@@ -67,3 +67,13 @@ test('sets added while the server runs are found, a page at a time', async () =>
   expect(second.nextCursor).toBeNull()
   expect(new Set([...first.items, ...second.items].map((set) => set.setNumber)).size).toBe(35)
 })
+
+test('a set that is renamed or removed is no longer found by its old name', async () => {
+  const { db, numbers } = await catalogue()
+  expect(await numbers({ q: 'pursuer' })).toEqual(['6848-1'])
+  await db.updateTable('sets').set({ name: 'Chaser' }).where('set_number', '=', '6848-1').execute()
+  await db.deleteFrom('sets').where('set_number', '=', '6848-2').execute()
+  expect(await numbers({ q: 'pursuer' })).toEqual([])
+  expect(await numbers({ q: 'chaser' })).toEqual(['6848-1'])
+  expect(await numbers({ theme: 'Space' })).toEqual(['6848-1'])
+})

@@ -28,7 +28,3 @@ export async function findMinifigs(
   }
   return figIds.flatMap((figId) => found.get(figId) ?? [])
 }
-
-export function listMinifigNames(db: Database): Promise<{ id: string; name: string }[]> {
-  return db.selectFrom('minifigs').select(['fig_id as id', 'name']).orderBy('fig_id').execute()
-}

@@ -13,6 +13,16 @@ export async function readRevision(db: Database, subject: RevisionSubject): Prom
   return row?.revision ?? 0
 }
 
+/** Moves whenever either subject's revision does. */
+export async function readCatalogueRevision(db: Database): Promise<number> {
+  const { revision } = await db
+    .selectFrom('revisions')
+    .select(({ fn }) => fn.sum<number | null>('revision').as('revision'))
+    .where('subject', 'in', ['sets', 'prices'])
+    .executeTakeFirstOrThrow()
+  return revision ?? 0
+}
+
 export async function bumpRevision(db: Database, subject: RevisionSubject): Promise<void> {
   await db
     .insertInto('revisions')

@@ -61,33 +61,25 @@ export function listPartLines(db: Database, ownerIds: readonly string[]): Promis
 /** Looks down from the owners named, or up from what is held. */
 export type HoldingSide = 'ownerId' | 'heldId'
 
-export function listMinifigHoldings(
-  db: Database,
-  side: HoldingSide,
-  ids: readonly string[],
-): Promise<Holding[]> {
-  return acrossBatches(ids, (batch) =>
-    db
-      .selectFrom('inventories')
-      .innerJoin('inventory_minifigs as line', 'line.inventory_id', 'inventories.inventory_id')
-      .select(['owner_id as ownerId', 'fig_id as heldId', 'quantity'])
-      .where(side === 'ownerId' ? 'owner_id' : 'fig_id', 'in', batch)
-      .where(isFirstVersion)
-      .execute(),
-  )
-}
+const HOLDING_TABLES = {
+  minifigs: { table: 'inventory_minifigs', heldColumn: 'fig_id' },
+  sets: { table: 'inventory_sets', heldColumn: 'set_number' },
+} as const
 
-export function listSetHoldings(
+export function listHoldings(
   db: Database,
+  kind: keyof typeof HOLDING_TABLES,
   side: HoldingSide,
   ids: readonly string[],
 ): Promise<Holding[]> {
+  const { table, heldColumn } = HOLDING_TABLES[kind]
+  const heldId = sql.ref<string>(heldColumn)
   return acrossBatches(ids, (batch) =>
     db
       .selectFrom('inventories')
-      .innerJoin('inventory_sets as line', 'line.inventory_id', 'inventories.inventory_id')
-      .select(['owner_id as ownerId', 'set_number as heldId', 'quantity'])
-      .where(side === 'ownerId' ? 'owner_id' : 'set_number', 'in', batch)
+      .innerJoin(`${table} as line`, 'line.inventory_id', 'inventories.inventory_id')
+      .select(['owner_id as ownerId', heldId.as('heldId'), 'quantity'])
+      .where(side === 'ownerId' ? 'owner_id' : heldId, 'in', batch)
       .where(isFirstVersion)
       .execute(),
   )

@@ -18,19 +18,31 @@ export function listReviews(
     .execute()
 }
 
-/** Reviews without a rating are counted, and left out of the average. */
+export interface Ratings {
+  count: number
+  average: number | null
+}
+
+/** For the sets that have reviews. Those with no rating are counted, and left out of the average. */
 export async function summariseReviews(
   db: Database,
-  setNumber: string,
-): Promise<{ count: number; average: number | null }> {
-  const { count, rated, stars } = await db
+  setNumbers: readonly string[],
+): Promise<Map<string, Ratings>> {
+  const rows = await db
     .selectFrom('reviews')
     .select(({ fn }) => [
+      'set_number',
       fn.countAll<number>().as('count'),
       fn.count<number>('rating').as('rated'),
       fn.sum<number>('rating').as('stars'),
     ])
-    .where('set_number', '=', setNumber)
-    .executeTakeFirstOrThrow()
-  return { count, average: rated > 0 ? Math.round((stars * 10) / rated) / 10 : null }
+    .where('set_number', 'in', setNumbers)
+    .groupBy('set_number')
+    .execute()
+  return new Map(
+    rows.map(({ set_number, count, rated, stars }) => [
+      set_number,
+      { count, average: rated > 0 ? Math.round((stars * 10) / rated) / 10 : null },
+    ]),
+  )
 }

@@ -1,7 +1,7 @@
-import { type PricePoint, type SetStatus, toAmount } from '@set-tracker/domain'
-import type { Selectable } from 'kysely'
+import { type PricePoint, toAmount } from '@set-tracker/domain'
+import { type Selectable, sql, type SqlBool } from 'kysely'
 import type { Database } from '../db/database'
-import type { SetRow } from '../db/tables/catalogue'
+import type { SetBarcodeRow, SetRow } from '../db/tables/catalogue'
 
 export function findSetRow(
   db: Database,
@@ -10,61 +10,64 @@ export function findSetRow(
   return db.selectFrom('sets').selectAll().where('set_number', '=', setNumber).executeTakeFirst()
 }
 
-export async function listBarcodesOfSet(db: Database, setNumber: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('set_barcodes')
-    .select('ean13')
-    .where('set_number', '=', setNumber)
-    .orderBy('ean13')
-    .execute()
-  return rows.map((row) => row.ean13)
+export type SetRowWithHints = Selectable<SetRow> & {
+  /** Whether its inventory lists minifigures or other sets. */
+  has_holdings: SqlBool
+  /** Whether the catalogue has any price that a part-out value could be summed from. */
+  has_lot_prices: SqlBool
 }
 
-export async function listSetNumbersByBarcode(db: Database, ean13: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('set_barcodes')
-    .innerJoin('sets', 'sets.set_number', 'set_barcodes.set_number')
-    .select('sets.set_number')
-    .where('ean13', '=', ean13)
-    .orderBy('sets.set_number')
-    .execute()
-  return rows.map((row) => row.set_number)
-}
-
-export async function listSetNumbersByStatus(db: Database, status: SetStatus): Promise<string[]> {
-  const rows = await db
-    .selectFrom('sets')
-    .select('set_number')
-    .where('status', '=', status)
-    .execute()
-  return rows.map((row) => row.set_number)
-}
-
-export interface SearchableSet {
-  id: string
-  name: string
-  theme: string | null
-  year: number | null
-  pieces: number | null
-  isMerchandise: number
-}
-
-/** Newest first, and largest first within a year. */
-export function listSearchableSets(db: Database): Promise<SearchableSet[]> {
+/** The hints spare most sets a read of their contents. Takes one batch of numbers. */
+export function listSetRows(
+  db: Database,
+  setNumbers: readonly string[],
+): Promise<SetRowWithHints[]> {
   return db
     .selectFrom('sets')
+    .selectAll()
     .select([
-      'set_number as id',
-      'name',
-      'theme',
-      'year',
-      'pieces',
-      'is_merchandise as isMerchandise',
+      sql<SqlBool>`exists (
+        select 1 from inventories where owner_id = sets.set_number and (
+          exists (select 1 from inventory_sets where inventory_id = inventories.inventory_id) or
+          exists (select 1 from inventory_minifigs where inventory_id = inventories.inventory_id)))`.as(
+        'has_holdings',
+      ),
+      sql<SqlBool>`exists (select 1 from part_prices) or exists (select 1 from minifig_values)`.as(
+        'has_lot_prices',
+      ),
     ])
-    .orderBy('year', (order) => order.desc().nullsLast())
-    .orderBy('pieces', (order) => order.desc().nullsLast())
+    .where('set_number', 'in', setNumbers)
+    .execute()
+}
+
+/** Takes one batch of numbers. */
+export function listBarcodes(
+  db: Database,
+  setNumbers: readonly string[],
+): Promise<SetBarcodeRow[]> {
+  return db
+    .selectFrom('set_barcodes')
+    .selectAll()
+    .where('set_number', 'in', setNumbers)
+    .orderBy('ean13')
+    .execute()
+}
+
+/** The numbers of the sets that carry each code. Takes one batch of codes. */
+export async function listBarcodeHolders(
+  db: Database,
+  codes: readonly string[],
+): Promise<string[][]> {
+  const rows = await db
+    .selectFrom('set_barcodes')
+    .selectAll()
+    .where('ean13', 'in', codes)
+    .orderBy('ean13')
     .orderBy('set_number')
     .execute()
+  return codes.map((code) =>
+    rows.filter(({ ean13 }) => ean13 === code).map((row) => row.set_number),
+  )
 }
 
 export async function listAcceptedPrices(db: Database, setNumber: string): Promise<PricePoint[]> {

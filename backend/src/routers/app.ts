@@ -15,6 +15,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({
     loggerInstance,
     trustProxy: context.settings.trustProxy,
+    // The search index is built before the server listens, however large the catalogue is.
+    pluginTimeout: 0,
     frameworkErrors: replyWithError,
   })
   app.setValidatorCompiler(validatorCompiler)

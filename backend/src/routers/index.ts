@@ -9,6 +9,7 @@ import { portfolioRouter } from './portfolio'
 import { newsRouter } from './news'
 import type { Router } from './route'
 import { watchesRouter } from './watches'
+import { searchRouter } from './search'
 import { setsRouter } from './sets'
 
 export const routers: Router[] = [
@@ -22,5 +23,6 @@ export const routers: Router[] = [
   newsRouter,
   watchesRouter,
   minifigsRouter,
+  searchRouter,
   setsRouter,
 ]

@@ -1,39 +1,28 @@
-import { setsApi } from '@set-tracker/domain'
-import { listAcceptedPrices, listSearchableSets } from '../repositories/sets'
-import { liveNameIndex } from '../services/name-index'
+import { type SetDetail, setsApi, type User } from '@set-tracker/domain'
+import { listAcceptedPrices } from '../repositories/sets'
 import { refreshRequests } from '../services/refresh-requests'
-import {
-  readReviewPage,
-  readSetDetail,
-  readSetsByBarcode,
-  requireSet,
-} from '../services/set-detail'
+import { readReviewPage, requireSet, type StoredDetail } from '../services/set-detail'
+import { setLookUp } from '../services/set-look-up'
 import { listSetParts } from '../services/set-parts'
-import { listSetFilters, searchSets } from '../services/set-search'
 import { route, type Router } from './route'
 
 export const setsRouter: Router = (api, context) => {
   const { db } = context
+  const lookUp = setLookUp(db)
   const requestRefresh = refreshRequests(context)
-  const readIndex = liveNameIndex(db, listSearchableSets)
 
-  route(api, setsApi.searchSets, async ({ query }) => searchSets(db, await readIndex(), query))
-
-  route(api, setsApi.getSetFilters, async () => listSetFilters(await readIndex()))
+  async function open(user: User, set: StoredDetail): Promise<SetDetail> {
+    return { refreshPending: await requestRefresh(user, set), ...set }
+  }
 
   route(api, setsApi.findSetsByBarcode, async ({ params, user }) => {
-    const sets = await readSetsByBarcode(db, params.code, user.currency)
-    const opened = sets.map(async (set) => ({
-      ...set,
-      refreshPending: await requestRefresh(user, set),
-    }))
-    return { items: await Promise.all(opened) }
+    const sets = await lookUp.byBarcode(params.code, user.currency)
+    return { items: await Promise.all(sets.map((set) => open(user, set))) }
   })
 
-  route(api, setsApi.getSet, async ({ params, user }) => {
-    const set = await readSetDetail(db, params.setNumber, user.currency)
-    return { ...set, refreshPending: await requestRefresh(user, set) }
-  })
+  route(api, setsApi.getSet, async ({ params, user }) =>
+    open(user, await lookUp.byNumber(params.setNumber, user.currency)),
+  )
 
   route(api, setsApi.listSetReviews, async ({ params, query }) => {
     await requireSet(db, params.setNumber)

@@ -2,6 +2,8 @@ import {
   FALLBACK_CURRENCY,
   type Minifig,
   type MinifigDetail,
+  type NameIndex,
+  type Searchable,
   type SetMinifig,
   toAmount,
 } from '@set-tracker/domain'
@@ -9,9 +11,8 @@ import { notFound } from '../core/errors'
 import type { Database } from '../db/database'
 import { findMinifigs, type ValuedMinifig } from '../repositories/minifigs'
 import { findSetSummaries } from '../repositories/set-summaries'
-import type { Named, NameIndex } from './name-index'
-import { type Page, takePage } from './paging'
-import { countMinifigInSets, readSetContents } from './set-contents'
+import { cursorAfter, type Page, pageAt } from './paging'
+import { countMinifigInSets, countPackedContents } from './set-contents'
 
 function toMinifig({ fig_id, name, image_url, values }: ValuedMinifig, currency: string): Minifig {
   const inCurrency = (code: string) => values.find((each) => each.currency === code)
@@ -28,21 +29,19 @@ function toMinifig({ fig_id, name, image_url, values }: ValuedMinifig, currency:
 
 export async function searchMinifigs(
   db: Database,
-  index: NameIndex<Named>,
+  index: NameIndex<Searchable>,
   { q = '', cursor }: { q?: string; cursor?: string },
   currency: string,
 ): Promise<Page<Minifig> & { total: number }> {
-  const { byNumber, byName } = index.find(q)
-  const matches = [...byNumber, ...byName]
-  const { items, nextCursor } = takePage(matches, cursor)
+  const { entries, total } = index.search(q, pageAt(cursor))
   const minifigs = await findMinifigs(
     db,
-    items.map(({ id }) => id),
+    entries.map(({ id }) => id),
   )
   return {
     items: minifigs.map((each) => toMinifig(each, currency)),
-    nextCursor,
-    total: matches.length,
+    nextCursor: cursorAfter(cursor, total),
+    total,
   }
 }
 
@@ -66,7 +65,7 @@ export async function listSetMinifigs(
   setNumber: string,
   currency: string,
 ): Promise<SetMinifig[]> {
-  const { minifigs: counts } = await readSetContents(db, setNumber)
+  const { minifigs: counts } = await countPackedContents(db, setNumber)
   const minifigs = await findMinifigs(db, [...counts.keys()])
   return minifigs
     .map((each) => ({ ...toMinifig(each, currency), quantity: counts.get(each.fig_id) ?? 0 }))

@@ -6,10 +6,11 @@ export interface Page<Item> {
 }
 
 /** A cursor is the number of results on earlier pages. */
-export function takePage<Item>(results: readonly Item[], cursor = '0'): Page<Item> {
-  const end = Number(cursor) + RESULTS_PER_PAGE
-  return {
-    items: results.slice(Number(cursor), end),
-    nextCursor: end < results.length ? String(end) : null,
-  }
+export function pageAt(cursor = '0'): { offset: number; limit: number } {
+  return { offset: Number(cursor), limit: RESULTS_PER_PAGE }
+}
+
+export function cursorAfter(cursor: string | undefined, total: number): string | null {
+  const { offset, limit } = pageAt(cursor)
+  return offset + limit < total ? String(offset + limit) : null
 }

@@ -2,9 +2,8 @@ import type { Database } from '../db/database'
 import {
   type Holding,
   type HoldingSide,
-  listMinifigHoldings,
+  listHoldings,
   listPartLines,
-  listSetHoldings,
   type PartLine,
 } from '../repositories/set-contents'
 
@@ -31,7 +30,7 @@ async function followNesting(db: Database, start: Counts, from: HoldingSide): Pr
   const links = new Map<string, Holding[]>()
   for (let unread = [...start.keys()]; unread.length > 0;) {
     for (const id of unread) links.set(id, [])
-    const holdings = await listSetHoldings(db, from, unread)
+    const holdings = await listHoldings(db, 'sets', from, unread)
     for (const holding of holdings) links.get(holding[from])?.push(holding)
     unread = [...new Set(holdings.map((holding) => holding[to]))].filter((id) => !links.has(id))
   }
@@ -47,16 +46,23 @@ async function followNesting(db: Database, start: Counts, from: HoldingSide): Pr
   return counts
 }
 
-/** Everything in one box, with the contents of any sets packed inside it. */
-export async function readSetContents(db: Database, setNumber: string): Promise<SetContents> {
+/** The sets and minifigures in one box. The sets include the box's own. */
+export async function countPackedContents(
+  db: Database,
+  setNumber: string,
+): Promise<{ sets: Counts; minifigs: Counts }> {
   const sets = await followNesting(db, new Map([[setNumber, 1]]), 'ownerId')
+  const holdings = await listHoldings(db, 'minifigs', 'ownerId', [...sets.keys()])
   const minifigs: Counts = new Map()
-  for (const { ownerId, heldId, quantity } of await listMinifigHoldings(db, 'ownerId', [
-    ...sets.keys(),
-  ])) {
+  for (const { ownerId, heldId, quantity } of holdings) {
     addCount(minifigs, heldId, quantity * (sets.get(ownerId) ?? 0))
   }
+  return { sets, minifigs }
+}
 
+/** Everything in one box, with the contents of any sets packed inside it. */
+export async function readSetContents(db: Database, setNumber: string): Promise<SetContents> {
+  const { sets, minifigs } = await countPackedContents(db, setNumber)
   const owners = new Map([...sets, ...minifigs])
   const lines = await listPartLines(db, [...owners.keys()])
   const parts = lines.map((line) => ({
@@ -68,6 +74,6 @@ export async function readSetContents(db: Database, setNumber: string): Promise<
 
 /** How many of a minifigure each set holds, bundles of those sets included. */
 export async function countMinifigInSets(db: Database, figId: string): Promise<Counts> {
-  const holdings = await listMinifigHoldings(db, 'heldId', [figId])
+  const holdings = await listHoldings(db, 'minifigs', 'heldId', [figId])
   return followNesting(db, new Map(holdings.map((each) => [each.ownerId, each.quantity])), 'heldId')
 }

@@ -1,24 +1,40 @@
 import {
   FALLBACK_CURRENCY,
+  type PartOut,
   quotedPartOut,
-  readBarcode,
   retailPrice,
   type Review,
   type SetDetail,
+  type SetSummary,
   toAmount,
 } from '@set-tracker/domain'
-import { invalidRequest, notFound, type RequestError } from '../core/errors'
+import { notFound, type RequestError } from '../core/errors'
 import type { Database } from '../db/database'
-import { listReviews, summariseReviews } from '../repositories/set-reviews'
+import { listReviews, type Ratings, summariseReviews } from '../repositories/set-reviews'
 import { findSetSummaries } from '../repositories/set-summaries'
-import { findSetRow, listBarcodesOfSet, listSetNumbersByBarcode } from '../repositories/sets'
+import { findSetRow, listBarcodes, listSetRows, type SetRowWithHints } from '../repositories/sets'
 import type { Page } from './paging'
 import { sumPartOut } from './part-out'
-import { readSetContents } from './set-contents'
+import { countPackedContents, readSetContents } from './set-contents'
 
 const REVIEWS_PER_PAGE = 5
 
-function unknownSet(): RequestError {
+/** The part of a set's detail that is the same for everyone who uses one currency. */
+export type StoredDetail = Omit<SetDetail, 'refreshPending'>
+
+export interface DetailRequest {
+  setNumber: string
+  currency: string
+}
+
+interface SetRecords {
+  row: SetRowWithHints
+  summary: SetSummary
+  barcodes: string[]
+  ratings: Ratings | undefined
+}
+
+export function unknownSet(): RequestError {
   return notFound('That set is not in the catalogue.')
 }
 
@@ -39,57 +55,58 @@ export async function readReviewPage(
   }
 }
 
-/** `currency` is the user's setting, which picks the retail price and the part-out value. */
-export async function readSetDetail(
+async function toDetail(
   db: Database,
-  setNumber: string,
+  { row, summary, barcodes, ratings }: SetRecords,
   currency: string,
-): Promise<SetDetail> {
-  const [row, summaries, barcodes, reviews, ratings, contents] = await Promise.all([
-    findSetRow(db, setNumber),
-    findSetSummaries(db, [setNumber]),
-    listBarcodesOfSet(db, setNumber),
-    readReviewPage(db, setNumber),
-    summariseReviews(db, setNumber),
-    readSetContents(db, setNumber),
-  ])
-  const summary = summaries.get(setNumber)
-  if (!row || !summary) throw unknownSet()
-
+): Promise<StoredDetail> {
+  const { setNumber } = summary
   const retail = retailPrice(summary, currency)
-  const listedMinifigs = [...contents.minifigs.values()].reduce((sum, count) => sum + count, 0)
+  const reviews = ratings && (await readReviewPage(db, setNumber))
+  const sumLots = async (): Promise<PartOut | null> =>
+    sumPartOut(db, await readSetContents(db, setNumber), row.pieces, currency)
   return {
     ...summary,
-    quotes: summary.quotes.map((quote) => ({ ...quote, setNumber })),
-    minifigCount: row.minifig_count ?? (listedMinifigs || null),
+    quotes: summary.quotes.map((quote) => ({ setNumber, ...quote })),
+    minifigCount:
+      row.minifig_count ?? (row.has_holdings ? await countMinifigs(db, setNumber) : null),
     retailPrice: retail && toAmount(retail.minor, retail.currency),
     currency: retail?.currency ?? FALLBACK_CURRENCY,
     barcodes,
     inStock: row.in_stock === null ? null : row.in_stock === 1,
     exitDate: row.exit_date,
     updatedAt: row.updated_at,
-    partOut:
-      quotedPartOut(summary, currency) ?? (await sumPartOut(db, contents, row.pieces, currency)),
-    reviews: reviews.items,
-    reviewsNextCursor: reviews.nextCursor,
-    reviewAverage: ratings.average,
-    reviewCount: ratings.count,
+    partOut: quotedPartOut(summary, currency) ?? (row.has_lot_prices ? await sumLots() : null),
+    reviews: reviews?.items ?? [],
+    reviewsNextCursor: reviews?.nextCursor ?? null,
+    reviewAverage: ratings?.average ?? null,
+    reviewCount: ratings?.count ?? 0,
   }
 }
 
-export async function readSetsByBarcode(
+async function countMinifigs(db: Database, setNumber: string): Promise<number | null> {
+  const { minifigs } = await countPackedContents(db, setNumber)
+  return [...minifigs.values()].reduce((sum, count) => sum + count, 0) || null
+}
+
+/** A detail for each request of one batch, or null for an unknown set. */
+export async function readSetDetails(
   db: Database,
-  code: string,
-  currency: string,
-): Promise<SetDetail[]> {
-  const reading = readBarcode(code)
-  if (reading.kind === 'unsupported') {
-    throw invalidRequest('Use a barcode of 12 or 13 digits (UPC-A or EAN-13).')
-  }
-  if (reading.kind === 'wrong-check-digit') {
-    throw invalidRequest('That barcode has a typo: its last digit does not match the rest.')
-  }
-  const setNumbers = await listSetNumbersByBarcode(db, reading.ean13)
-  if (setNumbers.length === 0) throw notFound('No set in the catalogue has that barcode.')
-  return Promise.all(setNumbers.map((setNumber) => readSetDetail(db, setNumber, currency)))
+  requests: readonly DetailRequest[],
+): Promise<(StoredDetail | null)[]> {
+  const setNumbers = requests.map(({ setNumber }) => setNumber)
+  const [rows, summaries, barcodeRows, ratings] = await Promise.all([
+    listSetRows(db, setNumbers),
+    findSetSummaries(db, setNumbers),
+    listBarcodes(db, setNumbers),
+    summariseReviews(db, setNumbers),
+  ])
+  const details = requests.map(async ({ setNumber, currency }) => {
+    const isOfSet = ({ set_number }: { set_number: string }): boolean => set_number === setNumber
+    const [row, summary] = [rows.find(isOfSet), summaries.get(setNumber)]
+    if (!row || !summary) return null
+    const barcodes = barcodeRows.filter(isOfSet).map(({ ean13 }) => ean13)
+    return toDetail(db, { row, summary, barcodes, ratings: ratings.get(setNumber) }, currency)
+  })
+  return Promise.all(details)
 }

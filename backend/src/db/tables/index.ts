@@ -5,6 +5,7 @@ import type { InventoriesTables } from './inventories'
 import type { JobsTables } from './jobs'
 import type { NewsTables } from './news'
 import type { PricesTables } from './prices'
+import type { SearchTables } from './search'
 import type { SnapshotsTables } from './snapshots'
 import type { SourcesTables } from './sources'
 import type { WatchesTables } from './watches'
@@ -17,6 +18,7 @@ export type Tables = AccountsTables &
   JobsTables &
   NewsTables &
   PricesTables &
+  SearchTables &
   SnapshotsTables &
   SourcesTables &
   WatchesTables
