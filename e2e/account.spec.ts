@@ -76,3 +76,24 @@ test('an older tab stands down, and can take over again', async ({ page, server,
   await expect(page.getByRole('heading', { name: 'Portfolio' })).toBeVisible()
   await expect(newer.getByText('Open in another tab')).toBeVisible()
 })
+
+test('a sign-out made offline ends the session once the server is back', async ({
+  page,
+  db,
+  signIn,
+}) => {
+  const sessions = () => db.selectFrom('sessions').selectAll().execute()
+  const users = () => db.selectFrom('users').select('push_token').execute()
+  await signIn()
+  await expect.poll(users).toEqual([{ push_token: 'local' }])
+  await page.goto('/profile')
+  await page.route('**/api/**', (route) => route.abort('internetdisconnected'))
+  await page.getByRole('button', { name: 'Sign out' }).click()
+  await expect(page.getByLabel('E-mail address')).toBeEmpty()
+  await page.reload()
+  expect(await sessions()).toHaveLength(1)
+
+  await page.unroute('**/api/**')
+  await expect.poll(sessions).toEqual([])
+  expect(await users()).toEqual([{ push_token: null }])
+})
