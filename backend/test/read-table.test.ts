@@ -14,7 +14,7 @@ const layout = {
 }
 
 async function read(content, maxBytes) {
-  const table = await readTable(Buffer.from(content), [layout], maxBytes)
+  const table = await readTable(Buffer.from(content), [layout], { maxBytes })
   const rows = []
   for await (const row of table.rows()) rows.push(row)
   return rows
@@ -84,13 +84,13 @@ it.each([
 
 it('reads back any cells, wherever the stream is cut', async () => {
   const cell = fc
-    .string({ unit: fc.constantFrom('a', 'é', ' ', '"', ',', '\n') })
-    .map((text) => `${text}.`)
+    .string({ unit: fc.constantFrom('a', 'é', ' ', '"', ',', '\n', '\r') })
+    .map((text) => `.${text}`)
   const tables = fc.array(fc.tuple(cell, cell))
   const property = fc.asyncProperty(tables, fc.integer({ min: 2, max: 9 }), async (cells, size) => {
     const text = stringify([['setName', 'price'], ...cells], {
       record_delimiter: '\r\n',
-      quoted_match: '\n',
+      quoted_match: /[\r\n]/,
     })
     const pieces = [...inBatches([...Buffer.from(`\ufeff${text}`)], size)].map((piece) =>
       Buffer.from(piece),

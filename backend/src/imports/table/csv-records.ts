@@ -3,6 +3,9 @@ import { TableError } from './errors'
 
 const MAX_RECORD_KILOBYTES = 256
 
+// A final CR may be half of a CRLF, so it waits for the next chunk.
+const CARRIAGE_RETURN = /\r\n|\r(?!$)/g
+
 export interface CsvRecord {
   /** Where the record starts. A quoted cell may take it over several lines. */
   line: number
@@ -11,23 +14,26 @@ export interface CsvRecord {
 
 /** Rewrites what hand-typed files hold and the parser does not take. Valid CSV reads the same. */
 function mend(text: string, delimiter: string): string {
-  // A final CR may be half of a CRLF, so it waits for the next chunk.
-  const lines = text.replace(/\r\n|\r(?!$)/g, '\n')
-  if (!lines.includes('"')) return lines
-  const edge = `[${delimiter}\n]`
-  const plain = `[^"${delimiter}\n]`
-  const spacesBeforeQuote = new RegExp(`(${edge}) +(?="[^"])`, 'g')
-  const startsWithQuotedWords = new RegExp(`(?<=^|${edge})"${plain}+"${plain}+(?=${edge})`, 'g')
-  return lines
-    .replace(spacesBeforeQuote, '$1')
-    .replace(startsWithQuotedWords, (cell) =>
-      cell.trimEnd().endsWith('"') ? cell : `"${cell.replaceAll('"', '""')}"`,
-    )
+  if (!text.includes('"')) return text.replace(CARRIAGE_RETURN, '\n')
+  const edge = `[${delimiter}\r\n]`
+  const plain = `[^"${delimiter}\r\n]`
+  // It may run on into the next chunk.
+  const quotedCell = `"[^"]*(?:""[^"]*)*(?:"(?= *(?:${edge}|$))|$)`
+  const startsWithQuotedWords = `"${plain}+"${plain}+(?=${edge})`
+  const faults = new RegExp(
+    `(?<=^|${edge}) *(?:(${quotedCell})|(${startsWithQuotedWords}))|${CARRIAGE_RETURN.source}`,
+    'g',
+  )
+  return text.replace(
+    faults,
+    (_, quoted?: string, words?: string) =>
+      quoted ?? (words ? `"${words.replaceAll('"', '""')}"` : '\n'),
+  )
 }
 
 function countLineBreaks(cells: readonly string[]): number {
   let count = 0
-  for (const cell of cells) if (cell.includes('\n')) count += cell.split('\n').length - 1
+  for (const cell of cells) count += cell.match(/\r\n?|\n/g)?.length ?? 0
   return count
 }
 

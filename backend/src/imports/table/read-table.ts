@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import { type DecimalMark, readTypedAmount } from '@set-tracker/domain'
 import { type CsvRecord, RecordSplitter, splitLine } from './csv-records'
 import { TableError } from './errors'
@@ -30,6 +31,12 @@ export interface Table<Layout> {
   batches: () => AsyncGenerator<Row[]>
 }
 
+interface ReadOptions<Layout> {
+  maxBytes?: number
+  /** Is shown every row on the first read through, before amounts and dates can be settled. */
+  inspect?: (rows: Row[], layout: Layout) => void
+}
+
 interface Heading<Layout> {
   layout: Layout
   header: Header
@@ -42,7 +49,7 @@ interface Heading<Layout> {
 function findHeading<Layout extends TableLayout>(
   head: string,
   layouts: readonly Layout[],
-): Heading<Layout> {
+): Heading<Layout> | null {
   const lines = new RegExp(LINE)
   for (let line = 1; line <= HEADER_WITHIN_LINES; line++) {
     const text = lines.exec(head)?.[0].replace(/[\r\n]/g, '') ?? ''
@@ -55,7 +62,7 @@ function findHeading<Layout extends TableLayout>(
       if (layout) return { layout, header, delimiter, line, length: lines.lastIndex }
     }
   }
-  throw new TableError('No header line with the columns of a known layout was found.')
+  return null
 }
 
 async function* readBatches(
@@ -88,6 +95,7 @@ function distinctCells(rows: readonly Row[], columns: readonly Column[]): Set<st
 async function survey(
   text: TextSource,
   heading: Heading<TableLayout>,
+  inspect: (rows: Row[]) => void,
 ): Promise<Conventions & { rowCount: number }> {
   const { amountColumns = [], dateColumns = [], usualDateOrder } = heading.layout
   const marks = new Set<DecimalMark>()
@@ -96,6 +104,7 @@ async function survey(
   let rowCount = 0
   for await (const rows of readBatches(text, heading, {})) {
     rowCount += rows.length
+    inspect(rows)
     for (const cell of distinctCells(rows, amountColumns)) {
       const amount = readTypedAmount(cell)
       if (amount.kind === 'amount' && amount.mark) marks.add(amount.mark)
@@ -122,18 +131,52 @@ function explain(error: unknown): unknown {
 export async function readTable<Layout extends TableLayout>(
   bytes: Bytes,
   layouts: readonly Layout[],
-  maxBytes = MAX_UNZIPPED_BYTES,
+  { maxBytes = MAX_UNZIPPED_BYTES, inspect }: ReadOptions<Layout> = {},
 ): Promise<Table<Layout>> {
   try {
     const text = await openText(bytes, maxBytes)
     const heading = findHeading(text.head, layouts)
-    const { rowCount, ...conventions } = await survey(text, heading)
+    if (!heading)
+      throw new TableError('No header line with the columns of a known layout was found.')
     const { layout, header } = heading
+    const { rowCount, ...conventions } = await survey(text, heading, (rows) =>
+      inspect?.(rows, layout),
+    )
     const batches = (): AsyncGenerator<Row[]> => readBatches(text, heading, conventions)
     async function* rows(): AsyncGenerator<Row> {
       for await (const batch of batches()) yield* batch
     }
     return { layout, header, rowCount, rows, batches }
+  } catch (error) {
+    throw explain(error)
+  }
+}
+
+/**
+ * Reads a small table into memory in one pass. Each layout in turn is looked for on every line
+ * that could be the header. Null where none is found.
+ */
+export async function readWholeTable<Layout extends TableLayout>(
+  bytes: Buffer,
+  layouts: readonly Layout[],
+  { maxBytes, maxRows }: { maxBytes: number; maxRows: number },
+): Promise<(Heading<Layout> & { rows: Row[] }) | null> {
+  try {
+    const text = await openText(bytes, maxBytes)
+    for (const layout of layouts) {
+      const heading = findHeading(text.head, [layout])
+      if (!heading) continue
+      const rows: Row[] = []
+      for await (const batch of readBatches(text, heading, {})) {
+        if (rows.length + batch.length > maxRows) {
+          throw new TableError(`A file can have at most ${maxRows.toLocaleString('en')} rows.`)
+        }
+        for (const row of batch) rows.push(row)
+        await yieldToRequests()
+      }
+      return { ...heading, rows }
+    }
+    return null
   } catch (error) {
     throw explain(error)
   }
