@@ -6,6 +6,10 @@ import { itemConditionSchema, ownedItemFieldsSchema, totalSchema } from './owned
 export const MAX_SPREADSHEET_BYTES = 5 * 2 ** 20
 export const SPREADSHEET_TOO_LARGE = 'A file can be at most 5 MB. Split it, and import each part.'
 
+export function exportFileName(date: string): string {
+  return `collection-${date}.csv`
+}
+
 /** What a column can hold, and what that is called in messages and on screens. */
 export const IMPORT_FIELD_LABELS = {
   setNumber: 'Set number',
@@ -123,7 +127,7 @@ export type FileReading = z.infer<typeof fileReadingSchema>
 
 const importPreviewSchema = fileReadingSchema.extend({
   items: z.array(importedItemSchema),
-  totals: z.array(totalSchema),
+  totals: z.array(totalSchema.pick({ currency: true, value: true, cost: true })),
   /** Lines that equal an item in the collection. */
   duplicateLines: z.int(),
   /** An earlier import of the same file. */
