@@ -87,20 +87,35 @@ it("puts any real price before the sample's", async () => {
   expect(await rows('price_history')).toMatchObject([{ price_minor: 20000, is_held: 0 }])
 })
 
-it('thins the old months of a daily series to their last price', async () => {
+it('thins a daily series to weeks, months and quarters, all at once or day by day', async () => {
+  const days = Array.from({ length: 1096 }, (_, index) => [addDays('2023-09-01', index), 200])
+  const atOnce = await testImporter()
+  await atOnce.run({ 'p.csv': pricesOn(...days) })
+  const history = await atOnce.rows('price_history', 'date')
+  const dates = history.map(({ date }) => date)
+  expect(dates.slice(0, 2)).toEqual(['2023-09-30', '2023-12-31'])
+  expect(dates.filter((date) => date.startsWith('2025'))).toHaveLength(12)
+  expect(dates.filter((date) => date.startsWith('2026-07'))).toHaveLength(4)
+  expect(dates.slice(-8)).toEqual(days.slice(-8).map(([date]) => date))
+
+  const daily = await testImporter()
+  await daily.run({ 'p.csv': pricesOn(...days.slice(0, -10)) })
+  for (const day of days.slice(-10)) await daily.run({ 'p.csv': pricesOn(day) })
+  expect(await daily.rows('price_history', 'date')).toEqual(history)
+})
+
+it('keeps the value and the part-out value that thinned prices vouched for', async () => {
   const { run, rows } = await testImporter()
-  const days = Array.from({ length: 243 }, (_, index) => [addDays('2026-01-01', index), 200])
-  await run({ 'p.csv': pricesOn(...days) })
-  const dates = (await rows('price_history', 'date')).map(({ date }) => date)
-  expect(dates.slice(0, 6)).toEqual([
-    '2026-01-31',
-    '2026-02-28',
-    '2026-03-31',
-    '2026-04-30',
-    '2026-05-31',
-    '2026-06-01',
-  ])
-  expect(dates).toHaveLength(5 + 92)
+  await run({ 'p.csv': `${HEADER},partOutValue\n10300-1,new,200,USD,2026-07-29,300` })
+  const rise = [
+    ['2026-07-31', 200],
+    ['2026-08-02', 700],
+    ['2026-08-03', 710],
+    ['2026-08-20', 1500],
+  ]
+  await run({ 'p.csv': pricesOn(...rise) })
+  await run({ 'p.csv': pricesOn(['2026-08-20', 1501]) })
+  expect(await rows('price_quotes')).toMatchObject([{ price_minor: 150100, part_out_minor: 30000 }])
 })
 
 it('imports part-out values, minifigure values and part prices in their own currencies', async () => {

@@ -1,43 +1,41 @@
 import { formatCount } from '@set-tracker/domain'
-import type { FileReport } from '../imports/file-report'
+import type { FileReport, RowProblem } from '../imports/file-report'
 import type { ImportReport } from '../services/catalogue-import'
 
-const NOTES_SHOWN = 5
+const PROBLEMS_SHOWN = { skipped: 20, notes: 3 }
 
-function problemLines(
-  { name, skipped, skippedRows, notes }: FileReport,
-  notesShown: number,
-): string[] {
-  const lines = skipped.map(({ line, reason }) => `${name}, line ${line}: skipped. ${reason}`)
-  if (skippedRows > skipped.length) {
-    lines.push(`${name}: ${formatCount(skippedRows - skipped.length, 'more row')} skipped.`)
-  }
-  for (const { line, reason } of notes.slice(0, notesShown)) {
-    lines.push(`${name}, line ${line}: ${reason}`)
-  }
-  if (notes.length > notesShown)
-    lines.push(
-      `${name}: more remarks follow from line ${notes[notesShown]?.line}. List them with --verbose.`,
-    )
-  return lines
+function listing(name: string, problems: RowProblem[], most: number, prefix = ''): string[] {
+  return problems
+    .slice(0, most)
+    .map(({ line, reason }) => `${name}, line ${line}: ${prefix}${reason}`)
 }
 
-function outcome({ layout, importedRows, skippedRows, refusal }: FileReport): string {
+function problemLines({ name, skipped, notes }: FileReport, isVerbose: boolean): string[] {
+  return [
+    ...listing(name, notes, isVerbose ? Infinity : PROBLEMS_SHOWN.notes),
+    ...listing(name, skipped, isVerbose ? Infinity : PROBLEMS_SHOWN.skipped, 'skipped. '),
+  ]
+}
+
+function outcome({ layout, isUnchanged, importedRows, skippedRows, refusal }: FileReport): string {
+  if (isUnchanged) return 'unchanged'
   if (refusal !== null && importedRows === 0) return 'refused'
   const skipped = skippedRows > 0 ? `, ${skippedRows} skipped` : ''
   return `${formatCount(importedRows, 'row')} of ${layout}${skipped}`
 }
 
-/** Prints what an import did, and sets a failing exit code if anything was refused. */
+/** Prints what an import did, with what matters most last. A refusal sets a failing exit code. */
 export function printImportReport({ isUnchanged, files }: ImportReport, isVerbose = false): void {
   if (isUnchanged) {
     console.log('Nothing to do: these files have not changed since the last import.')
     return
   }
-  for (const line of files.flatMap((file) =>
-    problemLines(file, isVerbose ? Infinity : NOTES_SHOWN),
-  ))
-    console.log(line)
+  const problems = files.flatMap((file) => problemLines(file, isVerbose))
+  for (const line of problems) console.log(line)
+  if (problems.length < files.flatMap((file) => problemLines(file, true)).length) {
+    console.log('There are more. Run the command again with --verbose to list them.')
+  }
+  if (problems.length > 0) console.log()
 
   const width = Math.max(...files.map(({ name }) => name.length))
   for (const file of files) console.log(`${file.name.padEnd(width)}  ${outcome(file)}`)

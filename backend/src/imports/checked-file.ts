@@ -1,19 +1,14 @@
 import { createReadStream } from 'node:fs'
 import { stat } from 'node:fs/promises'
-import { setTimeout as sleep } from 'node:timers/promises'
-import type { Database } from '../db/database'
 import { emptyReport, type FileReport, listProblem } from './file-report'
-import { fileName, type ImportFile, pricedAt } from './import-file'
+import { type ImportFile, pricedAt } from './import-file'
 import { LAYOUTS } from './layouts'
 import { isFuture } from './layouts/cells'
 import type { FileScope, Layout } from './layouts/layout'
-import type { SetNumbers } from './set-numbers'
+import { SetNumbers } from './set-numbers'
 import { RowError, TableError } from './table/errors'
 import { readTable, type Table } from './table/read-table'
-
-const ROWS_PER_TRANSACTION = 1000
-/** Long enough for a server that is waiting for the write lock to take it. */
-const PAUSE_MS = 3
+import type { Row } from './table/row'
 
 export interface ImportRun {
   now: Date
@@ -27,30 +22,47 @@ export interface CheckedFile {
   table: Table<Layout>
   pricedAt: string | null
   report: FileReport
+  /** The last line of each list, for a layout whose rows make up lists. */
+  listEnds: ReadonlyMap<number, number>
 }
 
-function scopeFor({ pricedAt, report }: CheckedFile, run: ImportRun): FileScope {
+export function scopeFor({ pricedAt, report }: CheckedFile, run: ImportRun): FileScope {
   return {
     ...run,
     pricedAt,
-    stamp: Math.round((performance.timeOrigin + performance.now()) * 1000),
-    inventoriesSeen: new Set(),
     note: (line, reason) => listProblem(report.notes, line, reason),
     refuse: (reason) => (report.refusal = reason),
   }
 }
 
-async function* soundEntries({ table, report }: CheckedFile, scope: FileScope): AsyncGenerator {
-  for await (const row of table.rows()) {
-    try {
-      row.checkWidth()
-      yield table.layout.read(row, scope)
-    } catch (error) {
-      if (!(error instanceof RowError)) throw error
-      report.skippedRows++
-      listProblem(report.skipped, row.line, error.message)
+/** Counts the row in the report. Gives null for a bad row, and for one with nothing to store. */
+export function readEntry({ table, report }: CheckedFile, row: Row, scope: FileScope): unknown {
+  try {
+    row.checkWidth()
+    const entry = table.layout.read(row, scope)
+    report.importedRows++
+    return entry
+  } catch (error) {
+    if (!(error instanceof RowError)) throw error
+    report.skippedRows++
+    listProblem(report.skipped, row.line, error.message)
+    return null
+  }
+}
+
+async function requireSoundRow(file: CheckedFile, run: ImportRun): Promise<void> {
+  const trial = { ...file, report: emptyReport(file.report.name) }
+  const scope = scopeFor(trial, { ...run, setNumbers: new SetNumbers() })
+  for await (const rows of file.table.batches()) {
+    for (const row of rows) {
+      readEntry(trial, row, scope)
+      if (trial.report.importedRows > 0) return
     }
   }
+  const { skipped, skippedRows } = trial.report
+  if (!skipped[0]) return
+  Object.assign(file.report, { skipped, skippedRows })
+  throw new TableError(`No row can be imported. Line ${skipped[0].line}: ${skipped[0].reason}`)
 }
 
 async function requireFile(path: string): Promise<void> {
@@ -67,56 +79,28 @@ export async function checkFile(
 ): Promise<CheckedFile | null> {
   try {
     await requireFile(file.path)
-    const table = await readTable(() => createReadStream(file.path), LAYOUTS)
+    const listEnds = new Map<number, number>()
+    const table = await readTable(() => createReadStream(file.path), LAYOUTS, {
+      inspect(rows, layout) {
+        for (const row of rows) {
+          const listId = layout.listOf?.(row) ?? null
+          if (listId !== null) listEnds.set(listId, row.line)
+        }
+      },
+    })
     report.layout = table.layout.label
     const dated = pricedAt(file, run.asOf)
-    const checked = { table, report, pricedAt: dated && !isFuture(dated, run.now) ? dated : null }
-
-    const trial = { ...checked, report: emptyReport(fileName(file)) }
-    const entries = soundEntries(trial, scopeFor(trial, run))
-    const { done: hasNoSoundRow } = await entries.next()
-    await entries.return(null)
-    const [first] = trial.report.skipped
-    if (!hasNoSoundRow || !first) return checked
-    Object.assign(report, { skipped: trial.report.skipped, skippedRows: trial.report.skippedRows })
-    throw new TableError(`No row can be imported. Line ${first.line}: ${first.reason}`)
+    const checked = {
+      table,
+      report,
+      listEnds,
+      pricedAt: dated && !isFuture(dated, run.now) ? dated : null,
+    }
+    await requireSoundRow(checked, run)
+    return checked
   } catch (error) {
     if (!(error instanceof TableError)) throw error
     report.refusal = error.message
     return null
   }
-}
-
-/** Runs one short transaction, then lets other writers have their turn. */
-export async function writeBriefly(
-  db: Database,
-  write: (transaction: Database) => Promise<unknown>,
-): Promise<void> {
-  await db.transaction().execute(write)
-  await sleep(PAUSE_MS)
-}
-
-export async function writeFile(
-  db: Database,
-  file: CheckedFile,
-  run: ImportRun,
-  onBatch: () => void,
-): Promise<void> {
-  const { layout } = file.table
-  const scope = scopeFor(file, run)
-  const batch: unknown[] = []
-  const flush = async (): Promise<void> => {
-    const entries = batch.splice(0)
-    if (entries.length > 0) {
-      await writeBriefly(db, (transaction) => layout.write(transaction, entries, scope))
-    }
-    onBatch()
-  }
-  for await (const entry of soundEntries(file, scope)) {
-    file.report.importedRows++
-    if (entry !== null) batch.push(entry)
-    if (batch.length === ROWS_PER_TRANSACTION) await flush()
-  }
-  await flush()
-  await layout.finish?.(db, scope)
 }

@@ -9,6 +9,8 @@ export interface FileReport {
   name: string
   /** The layout's label, once it is known. */
   layout: string | null
+  /** It was imported before, and was not read again. */
+  isUnchanged: boolean
   importedRows: number
   skippedRows: number
   /** The first 1,000 skipped rows. */
@@ -23,6 +25,7 @@ export function emptyReport(name: string): FileReport {
   return {
     name,
     layout: null,
+    isUnchanged: false,
     importedRows: 0,
     skippedRows: 0,
     skipped: [],

@@ -1,13 +1,10 @@
-import { addDays, daysBetween } from '@set-tracker/domain'
-import { groupBy } from './group-by'
+import { daysBetween } from '@set-tracker/domain'
 
 const OUTLIER_FACTOR = 3
 const OUTLIER_WINDOW_DAYS = 30
 const AGREEMENT_SHARE = 0.25
-const FULL_HISTORY_DAYS = 90
-const MOST_POINTS_IN_AN_OLD_MONTH = 4
 
-interface DatedPrice {
+export interface DatedPrice {
   date: string
   price_minor: number
 }
@@ -34,8 +31,8 @@ export function findHeld<Point extends DatedPrice>(series: readonly Point[]): Se
     if (
       accepted &&
       confirmed.length === 0 &&
-      isRecent(accepted, point) &&
-      isJump(accepted, point)
+      isJump(accepted, point) &&
+      isRecent(accepted, point)
     ) {
       held.add(point)
     } else {
@@ -43,21 +40,4 @@ export function findHeld<Point extends DatedPrice>(series: readonly Point[]): Se
     }
   }
   return held
-}
-
-/** The points to drop from a series in date order: a crowded old month keeps its last price. */
-export function findSurplus<Point extends DatedPrice>(
-  series: readonly Point[],
-  held: ReadonlySet<Point>,
-): Set<Point> {
-  const newest = series.at(-1)
-  if (!newest) return new Set()
-  const firstFullMonth = addDays(newest.date, -FULL_HISTORY_DAYS).slice(0, 7)
-  const surplus = [...groupBy(series, (point) => point.date.slice(0, 7))]
-    .filter(([month, { length }]) => month < firstFullMonth && length > MOST_POINTS_IN_AN_OLD_MONTH)
-    .flatMap(([, points]) => {
-      const kept = points.findLast((point) => !held.has(point))
-      return points.filter((point) => point !== kept)
-    })
-  return new Set(surplus)
 }

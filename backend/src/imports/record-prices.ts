@@ -1,10 +1,9 @@
-import { isDeepStrictEqual } from 'node:util'
 import { type MarketCondition, marketConditionSchema, SAMPLE_SOURCE } from '@set-tracker/domain'
 import { inBatches } from '../db/batches'
 import type { Database } from '../db/database'
 import type { PriceQuoteRow } from '../db/tables/prices'
 import {
-  deleteHistoryPoint,
+  deleteHistoryPoints,
   deleteSamplePrices,
   type HistoryPoint,
   readPriceSeries,
@@ -12,7 +11,8 @@ import {
 import { bumpRevision } from '../repositories/revisions'
 import { upsertRows } from '../repositories/upsert'
 import { groupBy } from './group-by'
-import { findHeld, findSurplus } from './price-rules'
+import { findHeld } from './price-rules'
+import { findSurplus } from './thin-history'
 
 export const BRICKSET_SOURCE = 'Brickset'
 
@@ -55,10 +55,10 @@ function combine(stored: HistoryPoint[], incoming: HistoryPoint[]): HistoryPoint
     const part_out_minor = point.part_out_minor ?? rival?.part_out_minor ?? null
     byDate.set(point.date, { ...point, part_out_minor })
   }
-  return [...byDate.values()].sort((left, right) => left.date.localeCompare(right.date))
+  return [...byDate.values()].sort((left, right) => (left.date < right.date ? -1 : 1))
 }
 
-function toQuote(newest: HistoryPoint, accepted: HistoryPoint[]): PriceQuoteRow {
+function toQuote(newest: HistoryPoint, part_out_minor: number | null): PriceQuoteRow {
   const { set_number, condition, currency, price_minor, source } = newest
   return {
     set_number,
@@ -66,19 +66,22 @@ function toQuote(newest: HistoryPoint, accepted: HistoryPoint[]): PriceQuoteRow 
     currency,
     price_minor,
     source,
-    part_out_minor: accepted.findLast((point) => point.part_out_minor)?.part_out_minor ?? null,
+    part_out_minor,
     fetched_at: newest.fetched_at ?? new Date(newest.date).toISOString(),
   }
 }
 
 async function recordBatch(db: Database, points: HistoryPoint[]): Promise<void> {
-  const numbersOf = (some: HistoryPoint[]): string[] => some.map((point) => point.set_number)
+  const numbersOf = (some: HistoryPoint[]): string[] => [
+    ...new Set(some.map((point) => point.set_number)),
+  ]
   for (const condition of marketConditionSchema.options) {
     const inCondition = points.filter((point) => point.condition === condition)
     await deleteSamplePrices(db, numbersOf(inCondition), condition)
   }
   const storedSeries = groupBy(await readPriceSeries(db, numbersOf(points)), seriesKey)
   const changed: HistoryPoint[] = []
+  const dropped: HistoryPoint[] = []
   const quotes: PriceQuoteRow[] = []
 
   for (const [key, incoming] of groupBy(points, seriesKey)) {
@@ -86,18 +89,22 @@ async function recordBatch(db: Database, points: HistoryPoint[]): Promise<void> 
     const storedByDate = new Map(stored.map((point) => [point.date, point]))
     const series = combine(stored, incoming)
     const held = findHeld(series)
+    const accepted = series.filter((point) => !held.has(point))
+    const lastPartOut = accepted.findLast((point) => point.part_out_minor)
     const surplus = findSurplus(series, held)
+    if (lastPartOut) surplus.delete(lastPartOut)
     for (const point of series) {
       const before = storedByDate.get(point.date)
-      const after: HistoryPoint = { ...point, is_held: held.has(point) ? 1 : 0 }
-      if (!surplus.has(point)) {
-        if (!isDeepStrictEqual(before, after)) changed.push(after)
-      } else if (before) await deleteHistoryPoint(db, before)
+      const is_held = held.has(point) ? 1 : 0
+      if (surplus.has(point)) {
+        if (before) dropped.push(before)
+      } else if (point !== before || is_held !== before.is_held) changed.push({ ...point, is_held })
     }
-    const accepted = series.filter((point) => !held.has(point))
     const newest = accepted.at(-1)
-    if (newest) quotes.push(toQuote(newest, accepted))
+    if (newest) quotes.push(toQuote(newest, lastPartOut?.part_out_minor ?? null))
   }
+  const byDay = groupBy(dropped, ({ date, condition, currency }) => date + condition + currency)
+  for (const sameDay of byDay.values()) await deleteHistoryPoints(db, sameDay)
   await upsertRows(db, 'price_history', changed)
   await upsertRows(db, 'price_quotes', quotes)
 }

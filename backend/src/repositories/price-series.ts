@@ -26,12 +26,19 @@ export async function deleteSamplePrices(
   }
 }
 
-export async function deleteHistoryPoint(db: Database, point: HistoryPoint): Promise<void> {
+/** Takes one batch of points that differ only in their set. */
+export async function deleteHistoryPoints(db: Database, points: HistoryPoint[]): Promise<void> {
+  const [first] = points
+  if (!first) return
   await db
     .deleteFrom('price_history')
-    .where('set_number', '=', point.set_number)
-    .where('condition', '=', point.condition)
-    .where('currency', '=', point.currency)
-    .where('date', '=', point.date)
+    .where(
+      'set_number',
+      'in',
+      points.map((point) => point.set_number),
+    )
+    .where('condition', '=', first.condition)
+    .where('currency', '=', first.currency)
+    .where('date', '=', first.date)
     .execute()
 }

@@ -56,6 +56,19 @@ export async function listSetNumbers(db: Database, table: 'sets' | 'set_facts'):
   return rows.map((row) => row.set_number)
 }
 
+/** The numbers that imported rows refer to, whether or not such a set is listed yet. */
+export async function listMentionedSetNumbers(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectFrom('set_facts')
+    .select('set_number')
+    .union(db.selectFrom('inventories').select('owner_id as set_number'))
+    .union(db.selectFrom('inventory_sets').select('set_number'))
+    .union(db.selectFrom('price_quotes').select('set_number'))
+    .union(db.selectFrom('reviews').select('set_number'))
+    .execute()
+  return rows.map((row) => row.set_number)
+}
+
 export async function listSetsOnCalendar(
   db: Database,
 ): Promise<{ set_number: string; exit_date: string; sourced_status: SetStatus | null }[]> {

@@ -89,17 +89,11 @@ export async function deleteWatch(db: Database, userId: string, id: string): Pro
   return numDeletedRows > 0
 }
 
-/** None is due while real data replaces the sample, because those changes are not news. */
 export async function findDueWatchIds(db: Database, limit: number): Promise<string[]> {
-  const sampleRemoval = db
-    .selectFrom('revisions')
-    .select('subject')
-    .where('subject', '=', 'sample-removal')
   const rows = await db
     .selectFrom('watches')
     .select('id')
     .where('is_due', '=', 1)
-    .where((eb) => eb.not(eb.exists(sampleRemoval)))
     .limit(limit)
     .execute()
   return rows.map((row) => row.id)

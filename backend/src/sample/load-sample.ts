@@ -1,6 +1,6 @@
 import type { Database } from '../db/database'
 import { bumpRevision } from '../repositories/revisions'
-import { setMark } from './marks'
+import { setMark } from '../repositories/sample'
 import { writeSampleCatalogue } from './write-catalogue'
 import { writeDemoCollection } from './write-demo-collection'
 import { writeSampleInventories } from './write-inventories'

@@ -1,8 +1,7 @@
 import { SAMPLE_SOURCE } from '@set-tracker/domain'
 import type { Database } from '../db/database'
 import { bumpRevision } from '../repositories/revisions'
-import { forgetPendingChanges } from '../repositories/watches'
-import { setMark, takeMark } from './marks'
+import { setMark, takeMark } from '../repositories/sample'
 import { sampleSets } from './sets'
 import { DEMO_ITEM_IDS } from './write-demo-collection'
 import { SAMPLE_ID_PREFIX, SAMPLE_IDS_BELOW } from './write-inventories'
@@ -56,12 +55,5 @@ export async function removeSample(db: Database): Promise<void> {
     await removeSets(trx)
     await bumpRevision(trx, 'sets')
     await bumpRevision(trx, 'prices')
-  })
-}
-
-/** Call once the real catalogue is in: replacing made-up statuses is no news to a watcher. */
-export async function finishSampleRemoval(db: Database): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    if (await takeMark(trx, 'sample-removal')) await forgetPendingChanges(trx)
   })
 }

@@ -1,22 +1,22 @@
 import { utcDate } from '@set-tracker/domain'
 import { inBatches } from '../db/batches'
 import type { Database } from '../db/database'
-import {
-  type CheckedFile,
-  checkFile,
-  type ImportRun,
-  writeBriefly,
-  writeFile,
-} from '../imports/checked-file'
-import { emptyReport, type FileReport } from '../imports/file-report'
-import { fileName, fingerprint, type ImportFile } from '../imports/import-file'
+import { briefWrites, type WriteBriefly } from '../imports/brief-writes'
+import type { CheckedFile, ImportRun } from '../imports/checked-file'
+import type { FileReport } from '../imports/file-report'
+import type { ImportFile } from '../imports/import-file'
 import { LAYOUTS } from '../imports/layouts'
+import { planImport, recordOf } from '../imports/plan-import'
 import { recordFacts } from '../imports/record-facts'
 import { SetNumbers } from '../imports/set-numbers'
-import { forgetLastImport, isLastImport, rememberImport } from '../repositories/last-import'
+import { advanceStatuses } from '../imports/status'
+import { writeFile } from '../imports/write-file'
+import { listImportedFiles, replaceImportedFiles } from '../repositories/imported-files'
 import { bumpRevision } from '../repositories/revisions'
 import { listSetNumbers } from '../repositories/set-facts'
-import { finishSampleRemoval, removeSample } from '../sample/remove-sample'
+import { forgetPendingChanges } from '../repositories/watches'
+import { hasMark, takeMark } from '../repositories/sample'
+import { removeSample } from '../sample/remove-sample'
 import type { Context } from './context'
 
 const DEFAULT_SOURCE = 'Imported prices'
@@ -39,7 +39,7 @@ export interface ImportOptions {
 }
 
 export interface ImportReport {
-  /** These very files were the last thing imported today, so they were not read again. */
+  /** Every file was imported before, so none was read again. */
   isUnchanged: boolean
   files: FileReport[]
 }
@@ -53,10 +53,14 @@ function inWritingOrder(left: CheckedFile, right: CheckedFile): number {
   )
 }
 
-async function mergeSetsAgain(db: Database, setNumbers: string[], now: Date): Promise<void> {
+async function mergeSetsAgain(
+  writeBriefly: WriteBriefly,
+  setNumbers: string[],
+  now: Date,
+): Promise<void> {
   for (const batch of inBatches(setNumbers)) {
     const updates = batch.map((setNumber) => ({ setNumber }))
-    await writeBriefly(db, (transaction) => recordFacts(transaction, 'rebrickable', updates, now))
+    await writeBriefly((transaction) => recordFacts(transaction, 'rebrickable', updates, now))
   }
 }
 
@@ -66,15 +70,17 @@ async function writeFiles(
   run: ImportRun,
   onProgress: ImportOptions['onProgress'],
 ): Promise<void> {
-  await forgetLastImport(db)
   if (files.some(({ table }) => table.layout.isCatalogue?.(table.header))) await removeSample(db)
+  // A true status in place of a made-up one is no news to a watcher.
+  const replacesSample = await hasMark(db, 'sample-removal')
+  const writeBriefly = briefWrites(db, replacesSample ? forgetPendingChanges : undefined)
   await run.setNumbers.load(db)
   const feedsSets = files.some(({ table }) => table.layout.feedsSets)
   const earlierSets = feedsSets ? await listSetNumbers(db, 'set_facts') : []
 
   const total = files.reduce((sum, { table }) => sum + table.rowCount, 0)
   for (const file of files.sort(inWritingOrder)) {
-    await writeFile(db, file, run, () => {
+    await writeFile(writeBriefly, file, run, () => {
       const done = files.reduce(
         (sum, { report }) => sum + report.importedRows + report.skippedRows,
         0,
@@ -82,8 +88,8 @@ async function writeFiles(
       onProgress?.({ step: 'Importing', fileName: file.report.name, done, total })
     })
   }
-  await mergeSetsAgain(db, earlierSets, run.now)
-  await finishSampleRemoval(db)
+  await mergeSetsAgain(writeBriefly, earlierSets, run.now)
+  if (replacesSample) await takeMark(db, 'sample-removal')
   await bumpRevision(db, 'sets')
   await bumpRevision(db, 'prices')
 }
@@ -95,19 +101,27 @@ export async function importFiles(
   { asOf, source = DEFAULT_SOURCE, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
   const run: ImportRun = { now: now(), asOf, source, setNumbers: new SetNumbers() }
-  const print = await fingerprint(files, [asOf, source, utcDate(run.now)])
-  if (print && (await isLastImport(db, print))) return { isUnchanged: true, files: [] }
-
-  const reports: FileReport[] = []
-  const accepted: CheckedFile[] = []
-  for (const [done, file] of files.entries()) {
-    const report = emptyReport(fileName(file))
-    reports.push(report)
-    onProgress?.({ step: 'Checking', fileName: report.name, done, total: files.length })
-    const checked = await checkFile(file, report, run)
-    if (checked && checked.table.rowCount > 0) accepted.push(checked)
+  const plan = await planImport(files, await listImportedFiles(db), run, (fileName, done) =>
+    onProgress?.({ step: 'Checking', fileName, done, total: files.length }),
+  )
+  const accepted = plan.flatMap(({ checked }) => checked ?? [])
+  if (accepted.length > 0) {
+    const layouts = accepted.map(({ table }) => table.layout.label)
+    // Nothing is on record while it is written, so the run after a kill does it again.
+    await replaceImportedFiles(db, layouts, [])
+    await writeFiles(
+      db,
+      accepted.filter(({ table }) => table.rowCount > 0),
+      run,
+      onProgress,
+    )
+    await replaceImportedFiles(
+      db,
+      layouts,
+      plan.flatMap((planned) => recordOf(planned) ?? []),
+    )
+    await advanceStatuses(db, utcDate(run.now))
   }
-  if (accepted.length > 0) await writeFiles(db, accepted, run, onProgress)
-  if (print && reports.every(({ refusal }) => refusal === null)) await rememberImport(db, print)
-  return { isUnchanged: false, files: reports }
+  const reports = plan.map(({ report }) => report)
+  return { isUnchanged: reports.every((report) => report.isUnchanged), files: reports }
 }

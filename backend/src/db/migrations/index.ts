@@ -9,8 +9,11 @@ import { createWatches } from './0007-watches'
 import { createNews } from './0008-news'
 import { createJobs } from './0009-jobs'
 import { createSources } from './0010-sources'
+import { createImportedFiles } from './0011-imported-files'
+import { createCollectionImports } from './0012-collection-imports'
 import { trackChanges } from './0013-change-tracking'
 import { addCountTimes } from './0014-count-times'
+import { createSearchChanges } from './0015-search-changes'
 import type { Engine, Migration } from './migration'
 
 // A released migration is never edited or renamed: add the next one.
@@ -25,8 +28,11 @@ const migrations: Record<string, Migration> = {
   '0008-news': createNews,
   '0009-jobs': createJobs,
   '0010-sources': createSources,
+  '0011-imported-files': createImportedFiles,
+  '0012-collection-imports': createCollectionImports,
   '0013-change-tracking': trackChanges,
   '0014-count-times': addCountTimes,
+  '0015-search-changes': createSearchChanges,
 }
 
 export function migrationsFor(engine: Engine): Record<string, KyselyMigration> {

@@ -39,8 +39,12 @@ export interface ThemeRow {
   parent_id: number | null
 }
 
-export interface LastImportRow {
+/** A file from the latest import of its layout. */
+export interface ImportedFileRow {
   fingerprint: string
+  layout: string
+  /** The date and source given to its prices. Null for a layout without prices. */
+  price_terms: string | null
 }
 
 export interface SetBarcodeRow {
@@ -72,7 +76,7 @@ export interface CatalogueTables {
   sets: SetRow
   set_facts: SetFactsRow
   themes: ThemeRow
-  last_import: LastImportRow
+  imported_files: ImportedFileRow
   set_barcodes: SetBarcodeRow
   retail_prices: RetailPriceRow
   reviews: ReviewRow

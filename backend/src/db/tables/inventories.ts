@@ -1,5 +1,3 @@
-import type { Generated } from 'kysely'
-
 export interface MinifigRow {
   fig_id: string
   name: string
@@ -27,8 +25,6 @@ export interface InventoryRow {
 interface InventoryLine {
   inventory_id: number
   quantity: number
-  /** Rises with each import, so that lines which a newer list leaves out can be dropped. */
-  import_stamp: Generated<number>
 }
 
 /** Spares are left out. */

@@ -12,9 +12,6 @@ export interface FileScope {
   /** Credited for prices whose rows name no source. */
   source: string
   setNumbers: SetNumbers
-  /** Higher for each later file. */
-  stamp: number
-  inventoriesSeen: Set<number>
   /** Reports on a row that is still imported. */
   note: (line: number, reason: string) => void
   /** Reports that a part of the file was refused. */
@@ -27,8 +24,9 @@ export interface Layout<Entry = unknown> extends TableLayout {
   isCatalogue?(header: Header): boolean
   /** Sets take their theme and minifigure count from such a table. */
   feedsSets?: boolean
+  /** The id of the list that a row is part of. `write` gets all of a list's entries at once. */
+  listOf?(row: Row): number | null
   /** Gives null for a sound row with nothing to store, and throws a RowError for a bad one. */
   read(row: Row, file: FileScope): Entry | null
   write(transaction: Database, entries: Entry[], file: FileScope): Promise<void>
-  finish?(db: Database, file: FileScope): Promise<void>
 }

@@ -1,12 +1,9 @@
 import type { Insertable } from 'kysely'
 import type { Tables } from '../../db/tables'
-import {
-  deleteLinesBefore,
-  type InventoryLine,
-  type LineTable,
-  writeInventoryLines,
-} from '../../repositories/inventory-lines'
+import type { InventoryLine, LineTable } from '../../repositories/inventory-lines'
 import { type CatalogueTable, upsertRows } from '../../repositories/upsert'
+import { recordInventories } from '../record-inventories'
+import { RowError } from '../table/errors'
 import type { Row } from '../table/row'
 import { readId, readImageUrl } from './cells'
 import type { FileScope, Layout } from './layout'
@@ -35,27 +32,30 @@ function plainTable<Table extends CatalogueTable>(
   }
 }
 
+const readInventoryId = (row: Row): number => readNumber(row, 'inventory_id')
+const readQuantity = (row: Row): number => readNumber(row, 'quantity')
+
+function inventoryIdIfSound(row: Row): number | null {
+  try {
+    return readInventoryId(row)
+  } catch (error) {
+    if (error instanceof RowError) return null
+    throw error
+  }
+}
+
 function lineTable<Table extends LineTable>(
   table: Table,
   columns: string[],
-  readItem: (row: Row, file: FileScope) => Partial<InventoryLine<Table>> | null,
+  read: (row: Row, file: FileScope) => Tables[Table] | null,
 ): Layout<InventoryLine> {
   return {
     label: `Rebrickable's ${table}`,
     matches: (header) => header.hasAll('inventory_id', 'quantity', ...columns),
     feedsSets: table === 'inventory_minifigs',
-    read(row, file) {
-      const item = readItem(row, file)
-      const inventory_id = readNumber(row, 'inventory_id')
-      const quantity = readNumber(row, 'quantity')
-      if (!item || quantity === 0) return null
-      return { inventory_id, quantity, import_stamp: file.stamp, ...item }
-    },
-    write(transaction, lines, file) {
-      for (const line of lines) file.inventoriesSeen.add(line.inventory_id)
-      return writeInventoryLines(transaction, table, lines)
-    },
-    finish: (db, file) => deleteLinesBefore(db, table, [...file.inventoriesSeen], file.stamp),
+    listOf: inventoryIdIfSound,
+    read,
+    write: (transaction, lines) => recordInventories(transaction, table, lines),
   }
 }
 
@@ -113,16 +113,24 @@ export const rebrickableLayouts: Layout[] = [
     owner_id: file.setNumbers.spell(readId(row, 'set_num')),
     version: readNumber(row, 'version'),
   })),
-  lineTable('inventory_minifigs', ['fig_num'], (row) => ({ fig_id: readId(row, 'fig_num') })),
+  lineTable('inventory_minifigs', ['fig_num'], (row) => ({
+    inventory_id: readInventoryId(row),
+    fig_id: readId(row, 'fig_num'),
+    quantity: readQuantity(row),
+  })),
   lineTable('inventory_sets', ['set_num'], (row, file) => ({
+    inventory_id: readInventoryId(row),
     set_number: file.setNumbers.spell(readId(row, 'set_num')),
+    quantity: readQuantity(row),
   })),
   lineTable('inventory_parts', ['part_num', 'color_id'], (row) =>
     row.flag('is_spare')
       ? null
       : {
+          inventory_id: readInventoryId(row),
           part_id: readId(row, 'part_num'),
           color_id: readColorId(row, 'color_id'),
+          quantity: readQuantity(row),
           image_url: readImageUrl(row, 'img_url'),
         },
   ),

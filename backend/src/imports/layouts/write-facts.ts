@@ -18,7 +18,7 @@ export async function writeFacts(
 ): Promise<void> {
   const updates = entries.map((entry) => ({
     ...entry,
-    setNumber: file.setNumbers.claim(entry.setNumber),
+    setNumber: file.setNumbers.spell(entry.setNumber),
   }))
   const listed = await recordFacts(transaction, origin, updates, file.now)
   for (const { line, setNumber } of updates) {
