@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { Column, Row } from './layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+
+const LARGE_FONT_SCALE = 1.5
 
 interface Props {
   title: string
@@ -20,19 +22,21 @@ interface Props {
 
 export function ListRow({
   title,
-  titleLines = 2,
+  titleLines,
   detail,
   badges,
   leading,
   trailing,
   onPress,
 }: Props): ReactNode {
+  // Large text needs the picture's room, and more lines, to show a whole name.
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE
   const Frame = onPress ? Touchable : View
   return (
     <Frame style={styles.row} {...(onPress && { onPress })}>
-      {leading}
+      {!isTextLarge && leading}
       <Column grow>
-        <Text variant="name" numberOfLines={titleLines}>
+        <Text variant="name" numberOfLines={titleLines ?? (isTextLarge ? undefined : 2)}>
           {title}
         </Text>
         <Row wrap style={styles.details}>

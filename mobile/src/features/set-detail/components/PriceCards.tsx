@@ -116,9 +116,11 @@ const styles = StyleSheet.create({
   cards: { alignItems: 'stretch' },
   card: {
     flexGrow: 1,
+    // A browser does not report enlarged text, so there the figure itself holds the card open.
+    minWidth: 'auto',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 2,
-    paddingVertical: 12,
+    paddingVertical: space.snug,
   },
 })
