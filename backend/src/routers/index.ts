@@ -11,6 +11,7 @@ import type { Router } from './route'
 import { watchesRouter } from './watches'
 import { searchRouter } from './search'
 import { setsRouter } from './sets'
+import { spreadsheetRouter } from './spreadsheet'
 
 export const routers: Router[] = [
   inventoryRouter,
@@ -18,6 +19,7 @@ export const routers: Router[] = [
   portfolioRouter,
   offlineIndexRouter,
   ownedItemsRouter,
+  spreadsheetRouter,
   accountRouter,
   healthRouter,
   newsRouter,

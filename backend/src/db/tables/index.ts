@@ -1,6 +1,7 @@
 import type { AccountsTables } from './accounts'
 import type { CatalogueTables } from './catalogue'
 import type { CollectionTables } from './collection'
+import type { CollectionImportsTables } from './collection-imports'
 import type { InventoriesTables } from './inventories'
 import type { JobsTables } from './jobs'
 import type { NewsTables } from './news'
@@ -14,6 +15,7 @@ import type { WatchesTables } from './watches'
 export type Tables = AccountsTables &
   CatalogueTables &
   CollectionTables &
+  CollectionImportsTables &
   InventoriesTables &
   JobsTables &
   NewsTables &

@@ -26,8 +26,8 @@ const SIGNS = new Map(
     NT$: ['TWD'],
     MX$: ['MXN'],
     R$: ['BRL'],
-    CN¥: ['CNY'],
-    JP¥: ['JPY'],
+    'CN¥': ['CNY'],
+    'JP¥': ['JPY'],
   }),
 )
 /** Where nothing else tells, these signs mean the first of their currencies. */
