@@ -41,10 +41,11 @@ export async function listOwnedInterests(db: Database): Promise<Required<Interes
     .select(['condition', 'owned_items.currency as paidIn'])
     .where('deleted_at', 'is', null)
     .execute()
-  return rows.map((row) => ({
-    ...toInterest('owned', row),
-    item: { condition: row.condition, currency: row.paidIn },
-  }))
+  return rows.map((row) =>
+    Object.assign(toInterest('owned', row), {
+      item: { condition: row.condition, currency: row.paidIn },
+    }),
+  )
 }
 
 export async function listInterests(db: Database): Promise<Interest[]> {
@@ -82,11 +83,13 @@ export function listQuotesOfInterest(db: Database): Promise<SetQuote[]> {
 /** Changes when a set is added or opened. It reads two index entries, so it can be polled. */
 export async function readLatestInterest(db: Database): Promise<string> {
   const { added, opened } = await db
-    .selectNoFrom(({ selectFrom }) => [
-      selectFrom('owned_items')
+    .selectNoFrom([
+      db
+        .selectFrom('owned_items')
         .select(({ fn }) => fn.max('created_at').as('latest'))
         .as('added'),
-      selectFrom('opened_sets')
+      db
+        .selectFrom('opened_sets')
         .select(({ fn }) => fn.max('opened_at').as('latest'))
         .as('opened'),
     ])

@@ -35,8 +35,8 @@ export interface LookupQueue {
 }
 
 /** One account's wish for one lookup. */
-interface Want extends Standing {
-  key: string
+interface Want {
+  standing: Standing
   rank: number
   isUrgent: boolean
   /** How many of its account's shares are spent before it. */
@@ -44,27 +44,31 @@ interface Want extends Standing {
 }
 
 function inQueueOrder(left: Want, right: Want): number {
-  return left.rank - right.rank || left.round - right.round || left.knownAt - right.knownAt
+  const byAge = left.standing.knownAt - right.standing.knownAt
+  return left.rank - right.rank || left.round - right.round || byAge
+}
+
+function keysOf(wants: Want[]): Set<string> {
+  return new Set(wants.map(({ standing }) => standing.key))
 }
 
 function firstOfEach(wants: Want[]): Want[] {
-  const seen = new Set<string>()
-  return wants.filter(({ key }) => !seen.has(key) && seen.add(key))
+  const unseen = keysOf(wants)
+  return wants.filter(({ standing }) => unseen.delete(standing.key))
 }
 
 function wantedPrices(api: PriceApi, interest: Interest): (WantedPrice & { rank: number })[] {
   const { setNumber, currency, item, reason } = interest
-  const prices = marketConditionSchema.options.map((condition) => ({
-    setNumber,
-    condition,
-    currency,
-    rank: RANKS[reason],
-  }))
-  if (!item) return prices
+  const held = item && marketCondition(item.condition)
+  const prices = marketConditionSchema.options.map((condition) => {
+    const rank = condition === held ? RANKS.ownedCondition : RANKS[reason]
+    return { setNumber, condition, currency, rank }
+  })
   // The gain is worked out in the currency that was paid.
-  const currencies = api.currencies.includes(item.currency) ? [currency, item.currency] : [currency]
-  const held = { setNumber, condition: marketCondition(item.condition), rank: RANKS.ownedCondition }
-  return [...currencies.map((each) => ({ ...held, currency: each })), ...prices]
+  if (held && item.currency !== currency && api.currencies.includes(item.currency)) {
+    prices.push({ setNumber, condition: held, currency: item.currency, rank: RANKS.ownedCondition })
+  }
+  return prices
 }
 
 /** Which of one account's interests count, and which of those someone is waiting for. */
@@ -73,74 +77,91 @@ function withinShare(
   share: AccountShare,
   today: number,
 ): { counted: Interest[]; urgent: Set<Interest> } {
-  const begun = (reason: Interest['reason'], isToday: boolean): Interest[] =>
-    interests
-      .filter((each) => each.reason === reason && each.since >= today === isToday)
-      .sort((left, right) => left.since - right.since)
-  const openedToday = begun('opened', true)
+  const earliestFirst = interests.toSorted((left, right) => left.since - right.since)
+  const opened = earliestFirst.filter(({ reason }) => reason === 'opened')
+  const openedToday = opened.filter(({ since }) => since >= today)
+  const addedToday = earliestFirst.filter(
+    ({ reason, since }) => reason === 'owned' && since >= today,
+  )
   return {
     counted: [
-      ...interests.filter(({ reason }) => reason !== 'opened'),
+      ...earliestFirst.filter(({ reason }) => reason !== 'opened'),
+      ...opened.filter(({ since }) => since < today).slice(-share.sets),
       ...openedToday.slice(0, share.sets),
-      ...begun('opened', false).slice(-share.sets),
     ],
-    urgent: new Set(
-      [openedToday, begun('owned', true)].flatMap((list) => list.slice(0, share.urgentSets)),
-    ),
+    urgent: new Set([openedToday, addedToday].flatMap((list) => list.slice(0, share.urgentSets))),
   }
 }
 
-/** Every wish that falls due today, with each account's dealt into rounds. */
-function listWants(api: PriceApi, inputs: QueueInputs): Want[] {
-  const now = inputs.now.getTime()
-  const today = startOfDay(inputs.now)
-  const share = accountShareOf(api)
+/** Many accounts want the same prices, so each standing is worked out once. */
+function standingsFrom(api: PriceApi, inputs: QueueInputs): (wanted: WantedPrice) => Standing {
   const quotesBySet = groupBy(inputs.quotes, (quote) => quote.setNumber)
   const pastByKey = byLookupKey(inputs.pastLookups)
-
-  function wantsOf(interest: Interest, isUrgent: boolean): Want[] {
-    const quotes = quotesBySet.get(interest.setNumber) ?? []
-    return wantedPrices(api, interest).map((wanted) => {
-      const standing = standingOf(api, wanted, quotes, pastByKey)
-      const dueAt = inputs.isForced ? 0 : standing.dueAt
-      const key = lookupKey(standing.lookup)
-      return { ...standing, dueAt, key, rank: wanted.rank, isUrgent, round: 0 }
-    })
+  const standings = new Map<string, Standing>()
+  return (wanted) => {
+    const key = lookupKey(wanted)
+    let standing = standings.get(key)
+    if (!standing) {
+      standing = standingOf(api, wanted, quotesBySet.get(wanted.setNumber) ?? [], pastByKey)
+      if (inputs.isForced) standing.dueAt = 0
+      standings.set(key, standing)
+    }
+    return standing
   }
+}
 
+/** Those of one account's wants that fall due today, each once, dealt into rounds. */
+function dealIntoRounds(wants: Want[], share: AccountShare, now: Date): Want[] {
+  const today = startOfDay(now)
+  const urgentKeys = keysOf(wants.filter(({ isUrgent }) => isUrgent))
+  const servedToday = keysOf(wants.filter(({ standing }) => standing.askedAt >= today)).size
+  const due = wants.filter(
+    ({ standing: { dueAt, askedAt } }) =>
+      dueAt <= now.getTime() || (dueAt < today + DAY_MS && askedAt < today),
+  )
+  return firstOfEach(due.sort(inQueueOrder)).map(({ standing, rank }, place) => ({
+    standing,
+    rank,
+    isUrgent: urgentKeys.has(standing.key),
+    round: Math.floor((servedToday + place) / share.requests),
+  }))
+}
+
+function listWants(api: PriceApi, inputs: QueueInputs): Want[] {
+  const share = accountShareOf(api)
+  const standingFor = standingsFrom(api, inputs)
   const interests = inputs.interests.filter(({ setNumber }) => canAskAbout(api, setNumber))
-  return [...groupBy(interests, (interest) => interest.userId).values()].flatMap((all) => {
-    const { counted, urgent } = withinShare(all, share, today)
-    const wants = counted.flatMap((interest) => wantsOf(interest, urgent.has(interest)))
-    const urgentKeys = new Set(wants.filter((want) => want.isUrgent).map(({ key }) => key))
-    const servedToday = firstOfEach(wants.filter(({ askedAt }) => askedAt >= today)).length
-    const due = wants.filter(
-      ({ dueAt, askedAt }) => dueAt <= now || (dueAt < today + DAY_MS && askedAt < today),
+  return [...groupBy(interests, ({ userId }) => userId).values()].flatMap((ofAccount) => {
+    const { counted, urgent } = withinShare(ofAccount, share, startOfDay(inputs.now))
+    const wants = counted.flatMap((interest) =>
+      wantedPrices(api, interest).map((wanted) => ({
+        standing: standingFor(wanted),
+        rank: wanted.rank,
+        isUrgent: urgent.has(interest),
+        round: 0,
+      })),
     )
-    return firstOfEach(due.sort(inQueueOrder)).map((want, place) => ({
-      ...want,
-      isUrgent: urgentKeys.has(want.key),
-      round: Math.floor((servedToday + place) / share.requests),
-    }))
+    return dealIntoRounds(wants, share, inputs.now)
   })
 }
 
 /** Owned sets, then watched, then recently opened; within each, the oldest price first. */
 export function queueLookups(api: PriceApi, inputs: QueueInputs): LookupQueue {
   const { allowance, now } = inputs
-  const isDue = ({ dueAt }: Want): boolean => dueAt <= now.getTime()
+  const isDue = ({ standing }: Want): boolean => standing.dueAt <= now.getTime()
   const wants = listWants(api, inputs).sort(inQueueOrder)
 
   const awaited = firstOfEach(wants.filter((want) => want.isUrgent && isDue(want)))
   const urgent = awaited.slice(0, allowance.urgent)
-  const urgentKeys = new Set(urgent.map(({ key }) => key))
+  const urgentKeys = keysOf(urgent)
   // What falls due later today takes its place now, so that lesser sets cannot spend its request.
-  const funded = firstOfEach(wants.filter(({ key }) => !urgentKeys.has(key)))
-  const routine = funded.slice(0, allowance.routine).filter(isDue)
+  const others = firstOfEach(wants.filter(({ standing }) => !urgentKeys.has(standing.key)))
+  const routine = others.slice(0, allowance.routine).filter(isDue)
 
-  const lookups = [
-    ...urgent.map(({ lookup, past }) => ({ lookup, past, isUrgent: true })),
-    ...routine.map(({ lookup, past }) => ({ lookup, past, isUrgent: false })),
-  ]
-  return { lookups, deferred: firstOfEach(wants.filter(isDue)).length - lookups.length }
+  const lookups = [...urgent, ...routine].map(({ standing: { key, lookup, past } }) => ({
+    lookup,
+    past,
+    isUrgent: urgentKeys.has(key),
+  }))
+  return { lookups, deferred: keysOf(wants.filter(isDue)).size - lookups.length }
 }

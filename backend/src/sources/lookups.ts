@@ -26,6 +26,8 @@ export interface WantedPrice {
 /** How a wanted price stands with one API. Instants are in milliseconds, and 0 is never. */
 export interface Standing {
   lookup: Lookup
+  /** Its `lookupKey`. */
+  key: string
   past: PastLookup | undefined
   askedAt: number
   /** When it was last priced or asked about, so a set with no price does not stay the oldest. */
@@ -73,7 +75,8 @@ export function standingOf(
   pastLookups: ReadonlyMap<string, PastLookup>,
 ): Standing {
   const lookup = lookupFor(api, wanted)
-  const past = pastLookups.get(lookupKey(lookup))
+  const key = lookupKey(lookup)
+  const past = pastLookups.get(key)
   const quote = quotes.find(
     (each) => each.condition === wanted.condition && each.currency === lookup.currency,
   )
@@ -81,6 +84,7 @@ export function standingOf(
   const askedAt = past ? Date.parse(past.askedAt) : 0
   return {
     lookup,
+    key,
     past,
     askedAt,
     knownAt: Math.max(pricedAt, askedAt),

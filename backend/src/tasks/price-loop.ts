@@ -13,6 +13,8 @@ const POLL_MS = 500
 const AFTER_FAILURE_MS = 2000
 /** A set that is added or opened renews the queue at once. The clock does so this often. */
 const QUEUE_LIFE_MS = 15_000
+/** Or less often, where collections are so large that it would take over 2% of the time. */
+const LIFE_PER_COST = 50
 
 /** Sends each of an API's lookups as it falls due, until the signal aborts. */
 export async function keepPricesFresh(
@@ -31,10 +33,11 @@ export async function keepPricesFresh(
     if (wait > 0) return Math.min(wait, QUEUE_LIFE_MS)
 
     const latestInterest = await readLatestInterest(db)
-    if (latestInterest !== queuedFor || performance.now() > queueEndsAt) {
+    const start = performance.now()
+    if (latestInterest !== queuedFor || start > queueEndsAt) {
       queue = (await readLookupQueue(context, api)).lookups
       queuedFor = latestInterest
-      queueEndsAt = performance.now() + QUEUE_LIFE_MS
+      queueEndsAt = start + Math.max(QUEUE_LIFE_MS, (performance.now() - start) * LIFE_PER_COST)
     }
     const [next] = queue
     if (!next) return POLL_MS
