@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
+import { listSnapshots } from '../src/repositories/snapshots'
 import { recordAllSnapshots } from '../src/services/snapshots'
 import { seedQuote, seedSet } from './support/seed'
 import { testApp } from './support/test-app'
@@ -45,4 +46,48 @@ test('an emptied collection ends at zero, and a range leaves out older days', as
     { date: '2026-04-15', totalValue: 0, priceChange: 0 },
   ])
   expect(await history('1y')).toHaveLength(2)
+})
+
+async function runningServer() {
+  const server = await testApp()
+  server.context.now = () => new Date('2026-03-01T12:00:00Z')
+  await seedSet(server.db, { newPrice: 200 })
+  await server.app.listen({ host: '127.0.0.1', port: 0 })
+  const collector = await server.signIn()
+  const box = { setNumber: '10300-1', condition: 'sealed', quantity: 1 }
+  const item = (await collector.post('/owned-items', box)).body
+  const stored = () => listSnapshots(server.db, collector.user.id, '')
+  return { ...server, collector, item, stored }
+}
+
+test('the first add starts the history, though nobody looks at it', async () => {
+  const { stored } = await runningServer()
+  await vi.waitFor(
+    async () => expect(await stored()).toMatchObject([{ date: '2026-03-01', totalValue: 200 }]),
+    { timeout: 10_000 },
+  )
+})
+
+test("a server switched off at noon has stored the day's last edit and price", async () => {
+  const { app, db, collector, item, stored } = await runningServer()
+  await collector.put(`/owned-items/${item.id}`, { quantity: 2 })
+  await collector.get('/portfolio/history')
+  await seedQuote(db, { price: 210 })
+  await app.close()
+  expect(await stored()).toMatchObject([{ date: '2026-03-01', totalValue: 420 }])
+})
+
+test('the daily job reaches every collector, and no one else', async () => {
+  const { context, db, signIn } = await testApp()
+  await seedSet(db, { newPrice: 200 })
+  await signIn('owns-nothing@example.com')
+  for (let quantity = 1; quantity <= 45; quantity++) {
+    const collector = await signIn(`collector${quantity}@example.com`)
+    await collector.post('/owned-items', { setNumber: '10300-1', condition: 'sealed', quantity })
+  }
+  await recordAllSnapshots(context)
+  const rows = await db.selectFrom('portfolio_snapshots').select('total_value_minor').execute()
+  expect(rows.map((row) => row.total_value_minor / 20_000).sort((a, b) => a - b)).toEqual(
+    Array.from({ length: 45 }, (_, index) => index + 1),
+  )
 })

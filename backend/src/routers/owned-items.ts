@@ -1,3 +1,4 @@
+import { negotiate } from '@fastify/accept-negotiator'
 import { ownedItemsApi } from '@set-tracker/domain'
 import { collectionReader } from '../services/collection-reply'
 import { addOwnedItem, changeOwnedItem, removeOwnedItem } from '../services/owned-items'
@@ -6,10 +7,12 @@ import { route, type Router } from './route'
 export const ownedItemsRouter: Router = (api, context) => {
   const readCollection = collectionReader(context)
   route(api, ownedItemsApi.listOwnedItems, async ({ user, request, reply }) => {
-    const { json, etag } = await readCollection(user)
-    reply.headers({ etag, 'cache-control': 'private, no-cache' })
+    const { json, etag, gzipped } = await readCollection(user)
+    reply.headers({ etag, 'cache-control': 'private, no-cache', vary: 'accept-encoding' })
     if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send()
-    return reply.type('application/json; charset=utf-8').send(json)
+    reply.type('application/json; charset=utf-8')
+    if (!negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return reply.send(json)
+    return reply.header('content-encoding', 'gzip').send(await gzipped())
   })
   route(api, ownedItemsApi.createOwnedItem, ({ user, body }) => addOwnedItem(context, user, body))
   route(api, ownedItemsApi.updateOwnedItem, ({ user, params, body }) =>

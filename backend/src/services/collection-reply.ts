@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto'
+import { promisify } from 'node:util'
+import { constants, gzip } from 'node:zlib'
 import {
   type CurrencyTotal,
   type Money,
@@ -24,9 +26,14 @@ import { readCatalogueVersion } from './priced-sets'
 const MAX_BYTES_KEPT = 24 * 2 ** 20
 const MAX_COLLECTIONS_KEPT = 2000
 
+/** The reply changes with each edit, so speed matters more than the last few bytes. */
+const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 }
+
 export interface CollectionReply {
   json: Buffer
   etag: string
+  /** Compressed at the first call, and kept. */
+  gzipped: () => Promise<Buffer>
 }
 
 interface ListedItem {
@@ -89,7 +96,12 @@ function writeReply(items: readonly ListedItem[], totals: readonly Total[]): Col
     ...items.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
     Buffer.from(`],"totals":${JSON.stringify(totals)}}`),
   ])
-  return { json, etag: `"${createHash('sha256').update(json).digest('base64url')}"` }
+  let gzipped: Promise<Buffer> | undefined
+  return {
+    json,
+    etag: `W/"${createHash('sha256').update(json).digest('base64url')}"`,
+    gzipped: () => (gzipped ??= promisify(gzip)(json, GZIP_OPTIONS)),
+  }
 }
 
 /**
