@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { Card, Screen, ScreenScroll, Text } from '@/components/ui'
+import { SpreadsheetCard } from '@/features/spreadsheet'
 import { useUser } from '../hooks/useAccount'
 import { AccountActions } from './AccountActions'
 import { SettingsCard } from './SettingsCard'
@@ -15,6 +16,7 @@ export function ProfileScreen(): ReactNode {
           <Text variant="name">{user.email}</Text>
         </Card>
         <SettingsCard user={user} />
+        <SpreadsheetCard />
         <Card label="What is stored about you">
           <Text variant="detail">
             The server keeps your e-mail address, settings and notification token; your collection

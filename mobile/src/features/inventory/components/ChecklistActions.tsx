@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { toast } from 'sonner-native'
 import { Button, ConfirmDialog, Footer, Row } from '@/components/ui'
+import { shareFile } from '@/services/share-file'
 import { space } from '@/theme'
 import type { SetCounts } from '../hooks/useInventoryCheck'
-import { shareText } from '../share-text'
 
 const MARK_ALL = {
   label: 'Mark all found',
@@ -38,7 +38,7 @@ export function ChecklistActions({ set, check, onCount }: ChecklistProps): React
   }
 
   function shareMissing(): void {
-    shareText('missing-parts.txt', missingListText(set, missing)).catch(() =>
+    shareFile('missing-parts.txt', 'text/plain', missingListText(set, missing)).catch(() =>
       toast.error('The list could not be shared.'),
     )
   }

@@ -50,6 +50,7 @@ function NoSets(): ReactNode {
           label="Search"
           onPress={() => router.navigate('/explore')}
         />
+        <Button kind="link" label="Import a spreadsheet" onPress={() => router.push('/import')} />
       </EmptyState>
     </ScreenScroll>
   )

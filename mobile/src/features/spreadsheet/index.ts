@@ -1,0 +1,2 @@
+export { ImportScreen } from './components/ImportScreen'
+export { SpreadsheetCard } from './components/SpreadsheetCard'
