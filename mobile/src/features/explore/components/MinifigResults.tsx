@@ -17,7 +17,7 @@ export function MinifigResults({ q }: { q: string }): ReactNode {
         <EmptyState
           icon={SearchX}
           title="No minifigures found"
-          message="Try the character's name alone."
+          message="Try the character’s name alone."
         />
       )}
     />

@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list'
 import { useLocalSearchParams } from 'expo-router'
 import PersonStanding from 'lucide-react-native/icons/person-standing'
 import type { ReactNode } from 'react'
-import { EmptyState, Loaded, Screen, screenContent } from '@/components/ui'
+import { Button, EmptyState, Loaded, Screen, screenContent } from '@/components/ui'
+import { goBack } from '@/services/navigation'
 import { useSetMinifigs } from '../hooks/useMinifigs'
 import { MinifigRow } from './MinifigRow'
 
@@ -17,7 +18,9 @@ export function SetMinifigsScreen(): ReactNode {
               icon={PersonStanding}
               title="No minifigures"
               message="The catalogue lists none for this set."
-            />
+            >
+              <Button kind="secondary" label="Back to the set" onPress={goBack} />
+            </EmptyState>
           ) : (
             <FlashList
               data={minifigs}

@@ -3,8 +3,18 @@ import { FlashList } from '@shopify/flash-list'
 import { useLocalSearchParams } from 'expo-router'
 import ToyBrick from 'lucide-react-native/icons/toy-brick'
 import type { ReactNode } from 'react'
-import { EmptyState, ListRow, Loaded, Picture, Screen, screenContent, Text } from '@/components/ui'
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  Loaded,
+  Picture,
+  Screen,
+  screenContent,
+  Text,
+} from '@/components/ui'
 import { useSetParts } from '@/hooks/useSetParts'
+import { goBack } from '@/services/navigation'
 
 function PartRow({ part }: { part: SetPart }): ReactNode {
   return (
@@ -23,8 +33,10 @@ function PartList({ parts }: { parts: SetPart[] }): ReactNode {
       <EmptyState
         icon={ToyBrick}
         title="No parts list"
-        message="The catalogue does not list this set's parts."
-      />
+        message="The catalogue does not list this set’s parts."
+      >
+        <Button kind="secondary" label="Back to the set" onPress={goBack} />
+      </EmptyState>
     )
   }
   const pieces = parts.reduce((sum, part) => sum + part.quantity, 0)

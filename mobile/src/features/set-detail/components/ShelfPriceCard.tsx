@@ -92,7 +92,7 @@ export function ShelfPriceCard({
       <Row>
         <Column grow>
           <Text variant="label">Shelf price</Text>
-          <Text variant="detail">Type it to compare</Text>
+          <Text variant="detail">{text === '' ? 'Type it to compare' : `In ${currency}`}</Text>
         </Column>
         <Input
           label="Shelf price"
