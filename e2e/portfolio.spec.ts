@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { addDays, utcDate } from '@set-tracker/domain'
-import { seedSet } from '../backend/test/support/seed'
+import { seedQuote, seedSet } from '../backend/test/support/seed'
 import { expect, test } from './support/fixtures'
 
 const TIME_MACHINE = { setNumber: '10300-1', quantity: '2', price: '150' }
@@ -77,6 +77,51 @@ test('grouping changes the list and no total, and is remembered', async ({ page 
   await expectGroups('2023 · 1$10.00', '2022 · 1$400.00')
 })
 
+test('sorting reorders a group, and is remembered', async ({ page, db }) => {
+  await seedSet(db, { setNumber: '10273-1', name: 'Haunted House', newPrice: 900 })
+  await add(page, TIME_MACHINE)
+  await add(page, { setNumber: '10273-1', quantity: '1', price: '899' })
+  const topOf = async (name) => (await row(page, name).boundingBox()).y
+  const expectAbove = (upper, lower) =>
+    expect(async () => expect(await topOf(upper)).toBeLessThan(await topOf(lower))).toPass()
+  await expectAbove('Haunted House', 'Time Machine')
+  await page.getByRole('combobox', { name: 'Sort by' }).click()
+  await page.getByRole('option', { name: 'Gain' }).click()
+  await expectAbove('Time Machine', 'Haunted House')
+  await page.reload()
+  await expectAbove('Time Machine', 'Haunted House')
+})
+
+test('the form is filled in and saved by keyboard alone', async ({ page, db }) => {
+  await seedQuote(db, { condition: 'used', price: 110, currency: 'EUR' })
+  await page.goto('/items/new?setNumber=10300-1')
+  const press = async (...keys) => {
+    for (const key of keys) await page.keyboard.press(key)
+  }
+  async function choose(list, option) {
+    const trigger = page.getByRole('combobox', { name: list })
+    await expect(trigger).toBeFocused()
+    await press('Enter')
+    await expect(async () => {
+      await press('Tab')
+      expect(await page.evaluate(() => document.activeElement.textContent)).toBe(option)
+    }).toPass({ intervals: [50] })
+    await press('Enter')
+    await expect(trigger).toBeFocused()
+  }
+
+  await page.getByLabel('Price each').waitFor()
+  await button(page, 'Back').focus()
+  await press('Tab')
+  await choose('Condition', 'Built')
+  await press('Tab', '3', 'Tab', '9', '9', ',', '5', 'Tab')
+  await choose('Paid in', 'EUR')
+  await expect(page.getByText('€298.50')).toBeVisible()
+  await press('Shift+Tab', 'Enter')
+  await expect(totals(page)).toContainText('$375.00')
+  await expect(totals(page)).toContainText('+€31.50 +10.6%')
+})
+
 test('deleting an item lowers the total', async ({ page }) => {
   await add(page, TIME_MACHINE)
   await add(page, FIRE_TRUCK)
@@ -109,7 +154,7 @@ test('a pointer reads any day of the chart, which ends at the headline', async (
   await chart.hover({ position: { x: 10, y: 40 } })
   await expect(totals(page)).toContainText('Value $190.00')
   await expect(totals(page)).toContainText('Cost $150.00')
-  await chart.hover({ position: { x: 300, y: 40 } })
+  await chart.hover({ position: { x: 260, y: 40 } })
   await expect(totals(page)).toContainText('Value $410.00')
 })
 

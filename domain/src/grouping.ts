@@ -1,6 +1,12 @@
 import type { SetSummary } from './api/sets'
 import type { Money } from './money'
-import { type CurrencyTotal, type Holding, totalItems, type ValuedItem } from './valuation'
+import {
+  compareCurrencies,
+  type CurrencyTotal,
+  type Holding,
+  totalItems,
+  type ValuedItem,
+} from './valuation'
 
 export type GroupBy = 'theme' | 'year'
 export type SortBy = 'value' | 'gain' | 'name'
@@ -24,24 +30,17 @@ function unknownLast<T>(
   return compare(left, right)
 }
 
-/** Amounts in different currencies cannot be ranked, so the user's come first, then A to Z. */
-function largestFirst(userCurrency: string): (left: Money, right: Money) => number {
-  const rank = ({ currency }: Money): string => (currency === userCurrency ? '' : currency)
-  return (left, right) => {
-    if (left.currency === right.currency) return right.minor - left.minor
-    return rank(left) < rank(right) ? -1 : 1
-  }
-}
-
 function sortItems<Item extends ListedHolding>(
   items: readonly ValuedItem<Item>[],
   sortBy: SortBy,
   userCurrency: string,
 ): ValuedItem<Item>[] {
-  const byAmount = largestFirst(userCurrency)
+  // Amounts in different currencies cannot be ranked against each other.
+  const largestFirst = (left: Money, right: Money): number =>
+    compareCurrencies(left.currency, right.currency, userCurrency) || right.minor - left.minor
   return [...items].sort(
     (left, right) =>
-      (sortBy === 'name' ? 0 : unknownLast(left[sortBy], right[sortBy], byAmount)) ||
+      (sortBy === 'name' ? 0 : unknownLast(left[sortBy], right[sortBy], largestFirst)) ||
       collator.compare(left.item.set.name, right.item.set.name),
   )
 }

@@ -14,6 +14,15 @@ export function priceCaveat({ unitPrice }: ValuedItem): PriceCaveat | null {
   return unitPrice.stale ? 'stale' : null
 }
 
+/** Where most items have a stale price, the time of the newest of those prices. Else null. */
+export function mostlyStaleSince(items: readonly ValuedItem[]): string | null {
+  const times = items.flatMap(({ unitPrice }) =>
+    unitPrice?.basis === 'quote' && unitPrice.stale ? [unitPrice.fetchedAt] : [],
+  )
+  if (times.length * 2 <= items.length) return null
+  return times.reduce((newest, time) => (time > newest ? time : newest))
+}
+
 /** The items with the highest and lowest gain in percent. Null until two of them differ. */
 export function findPerformers<Valued extends ValuedItem>(
   items: readonly Valued[],
@@ -56,15 +65,18 @@ export function historyOf(
 ): Snapshot[] {
   const { currency, value, cost } = total
   const today = utcDate(now)
-  const live = {
-    totalValue: toAmountOrNull(value?.minor ?? null, currency),
-    totalCost: toAmountOrNull(cost?.minor ?? null, currency),
-  }
-  return snapshots
-    .filter((snapshot) => snapshot.currency === currency)
-    .map((snapshot, index, all) =>
-      index === all.length - 1 && snapshot.date >= today ? { ...snapshot, ...live } : snapshot,
-    )
+  const days = snapshots.filter((snapshot) => snapshot.currency === currency)
+  const last = days.at(-1)
+  // A history that was saved before today has no point for it yet.
+  const stored = last && last.date >= today ? days.pop() : undefined
+  return [
+    ...days,
+    {
+      ...(stored ?? { date: today, currency, priceChange: 0, isSample: false }),
+      totalValue: toAmountOrNull(value?.minor ?? null, currency),
+      totalCost: toAmountOrNull(cost?.minor ?? null, currency),
+    },
+  ]
 }
 
 export interface ChangeSplit {

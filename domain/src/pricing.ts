@@ -2,6 +2,7 @@ import type { MarketCondition, SetSummary } from './api/sets'
 import { FALLBACK_CURRENCY } from './currency'
 import { isStale } from './dates'
 import { type Money, toMoney } from './money'
+import { SAMPLE_SOURCE } from './sample'
 
 export interface PricedSet {
   quotes: readonly Omit<SetSummary['quotes'][number], 'partOutValue'>[]
@@ -18,6 +19,10 @@ export type UnitPrice =
   | { basis: 'quote'; price: Money; fetchedAt: string; stale: boolean; source: string }
   /** Shown as "estimated". */
   | { basis: 'retail'; price: Money }
+
+export function isSamplePrice(price: UnitPrice | null): boolean {
+  return price?.basis === 'quote' && price.source === SAMPLE_SOURCE
+}
 
 /** The market quote in exactly this condition and currency. */
 export function quotedPrice(

@@ -1,5 +1,5 @@
 import type { Money } from './money'
-import { SAMPLE_SOURCE } from './sample'
+import { isSamplePrice } from './pricing'
 import { type Holding, marketCondition, type Portfolio } from './valuation'
 
 /** What was held of each set in each market condition, and at what price. */
@@ -54,8 +54,6 @@ export function takeSnapshot(
     if (!price || dayTotals.some(({ currency }) => currency === price.currency)) continue
     dayTotals.push({ currency: price.currency, valueMinor: 0, costMinor: 0, priceChangeMinor: 0 })
   }
-  const isSample = items.some(
-    ({ unitPrice }) => unitPrice?.basis === 'quote' && unitPrice.source === SAMPLE_SOURCE,
-  )
+  const isSample = items.some(({ unitPrice }) => isSamplePrice(unitPrice))
   return { totals: dayTotals, positions, isSample }
 }

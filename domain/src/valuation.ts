@@ -74,34 +74,21 @@ export function valueItem<Item extends Holding>(
   }
 }
 
-function sumIn(currency: string, amounts: readonly (Money | null)[]): Money | null {
-  let minor: number | null = null
-  for (const amount of amounts) {
-    if (amount?.currency === currency) minor = (minor ?? 0) + amount.minor
-  }
-  return minor === null ? null : { minor, currency }
-}
-
 function totalIn(currency: string, items: readonly ValuedItem[]): CurrencyTotal {
+  const sum = (some: readonly ValuedItem[], figure: 'value' | 'cost' | 'gain'): Money | null => {
+    let minor: number | null = null
+    for (const { [figure]: amount } of some) {
+      if (amount?.currency === currency) minor = (minor ?? 0) + amount.minor
+    }
+    return minor === null ? null : { minor, currency }
+  }
   const gaining = items.filter(({ gain }) => gain?.currency === currency)
-  const gain = sumIn(
-    currency,
-    gaining.map((each) => each.gain),
-  )
-  const costOfGaining = sumIn(
-    currency,
-    gaining.map((each) => each.cost),
-  )
+  const gain = sum(gaining, 'gain')
+  const costOfGaining = sum(gaining, 'cost')
   return {
     currency,
-    value: sumIn(
-      currency,
-      items.map((each) => each.value),
-    ),
-    cost: sumIn(
-      currency,
-      items.map((each) => each.cost),
-    ),
+    value: sum(items, 'value'),
+    cost: sum(items, 'cost'),
     gain,
     gainPercent: gain && costOfGaining && percentOf(gain.minor, costOfGaining.minor),
     itemCount: items.length,
@@ -109,7 +96,13 @@ function totalIn(currency: string, items: readonly ValuedItem[]): CurrencyTotal 
   }
 }
 
-/** One total per currency, since currencies are never added: the user's first, then A to Z. */
+/** Orders currencies: the user's first, then A to Z. */
+export function compareCurrencies(left: string, right: string, userCurrency: string): number {
+  if (left === right) return 0
+  return left === userCurrency || (right !== userCurrency && left < right) ? -1 : 1
+}
+
+/** One total per currency, since currencies are never added. */
 export function totalItems(items: readonly ValuedItem[], userCurrency: string): CurrencyTotal[] {
   const itemsByCurrency = new Map<string, ValuedItem[]>()
   const countIn = (currency: string, valued: ValuedItem): void => {
@@ -122,9 +115,8 @@ export function totalItems(items: readonly ValuedItem[], userCurrency: string): 
     countIn(mainCurrency, valued)
     if (valued.cost && valued.cost.currency !== mainCurrency) countIn(valued.cost.currency, valued)
   }
-  const rank = (currency: string): string => (currency === userCurrency ? '' : currency)
   return [...itemsByCurrency]
-    .sort(([left], [right]) => (rank(left) < rank(right) ? -1 : 1))
+    .sort(([left], [right]) => compareCurrencies(left, right, userCurrency))
     .map(([currency, members]) => totalIn(currency, members))
 }
 

@@ -1,4 +1,4 @@
-import { addDays, ownedItemsApi, portfolioApi, utcDate } from '@set-tracker/domain'
+import { addDays, ownedItemsApi, portfolioApi, SAMPLE_SOURCE, utcDate } from '@set-tracker/domain'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { usePortfolioChoices } from '@/features/portfolio/hooks/usePortfolioChoices'
 import { Refusal } from './fake-backend/refusal'
@@ -63,8 +63,48 @@ describe('Portfolio', () => {
     ownTimeMachines({ currency: 'EUR' })
     await openApp()
     const card = await totals()
-    for (const text of ['Total value in USD', '$400.00', 'Total value in EUR', '€300.00'])
+    for (const text of ['Total value in USD', '$400.00', '€300.00', /no market price in EUR/])
       expect(card.getByText(text)).toBeOnTheScreen()
+  })
+
+  test('a stale price still counts, and the card dates the prices when most are stale', async () => {
+    ownTruck({ quotes: [fakeQuote('new', 10, { fetchedAt: '2024-06-01T00:00:00.000Z' })] })
+    await openApp()
+    const card = await totals()
+    for (const text of ['$10.00', '1 stale', 'Most prices are from 1 June 2024 or before.'])
+      expect(card.getByText(text)).toBeOnTheScreen()
+    await press(/^60393-1.*stale/)
+    expect(await screen.findByText('Stale')).toBeOnTheScreen()
+  })
+
+  test('a made-up price is labelled in the totals and in its own row', async () => {
+    ownTimeMachines()
+    ownTruck({ quotes: [fakeQuote('new', 10, { source: SAMPLE_SOURCE })] })
+    await openApp()
+    expect((await totals()).getByText(SAMPLE_SOURCE)).toBeOnTheScreen()
+    expect(screen.getAllByRole('button', { name: /sample/ })).toHaveLength(1)
+    expect(screen.getByRole('button', { name: /^60393-1.*sample/ })).toBeOnTheScreen()
+  })
+
+  test('an unsent item is waiting, and says so when the server refuses it later', async () => {
+    await openApp('/items/new?setNumber=10300-1')
+    await screen.findByLabelText('Price each')
+    backend.failure = 'network'
+    await press('Save')
+    expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen()
+    backend.serve(ownedItemsApi.createOwnedItem, () => {
+      throw new Refusal(400, 'Your collection is full.')
+    })
+    backend.failure = null
+    await act(() => jest.advanceTimersByTimeAsync(10_000))
+    await press('Not saved')
+    expect(await screen.findByText(/not saved. Your collection is full/)).toBeOnTheScreen()
+  })
+
+  test('a collection with no prices paid asks for them', async () => {
+    ownTimeMachines({ purchasePrice: null })
+    await openApp()
+    expect((await totals()).getByText(/^Add the prices you paid/)).toBeOnTheScreen()
   })
 
   test('regroups, searches and shows each theme’s share', async () => {

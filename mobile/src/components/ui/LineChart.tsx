@@ -1,20 +1,15 @@
-import { formatDate, formatMoney } from '@set-tracker/domain'
-import { type ReactNode, useId, useState } from 'react'
+import { formatDate, formatMoney, toAmount, toMoney, utcDate } from '@set-tracker/domain'
+import { type ReactNode, useState } from 'react'
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg'
 import { usePricingContext } from '@/hooks/usePricingContext'
-import { type ColorName, colors } from '@/theme'
-import { areaPath, type ChartPoint, chartScale, linePath, nearestDate } from './chart-geometry'
+import { colors, radius, space } from '@/theme'
+import { type ChartScale, chartScale, INSET, nearestDate } from './chart-geometry'
+import { ChartDrawing, type ChartSeries, LineSwatch } from './ChartDrawing'
 import { Column, Row } from './layout'
 import { Text } from './Text'
 
-export interface ChartSeries {
-  name: string
-  color: ColorName
-  dashed?: boolean
-  /** Oldest first. */
-  points: readonly ChartPoint[]
-}
+/** An axis that spans this many dollars, or the like, leaves out the cents. */
+const WHOLE_UNITS_FROM = 50
 
 interface Props {
   series: readonly ChartSeries[]
@@ -27,7 +22,6 @@ interface Props {
 /** Amounts over time. A finger or a pointer on the drawing reads out that day's figures. */
 export function LineChart({ series, currency, summary, height = 120 }: Props): ReactNode {
   const { now } = usePricingContext()
-  const fadeId = useId().replace(/\W/g, '')
   const [width, setWidth] = useState(0)
   const [pointerX, setPointerX] = useState<number | null>(null)
 
@@ -37,120 +31,117 @@ export function LineChart({ series, currency, summary, height = 120 }: Props): R
     width,
     height,
   )
-  const [main] = drawn
-  if (!main) return null
+  const [firstDate, lastDate] = [scale.dates[0], scale.dates.at(-1)]
+  if (!firstDate || !lastDate) return null
 
   const readDate = pointerX === null ? undefined : nearestDate(scale, pointerX)
-  const readPoint = ({ points }: ChartSeries) => points.find(({ date }) => date === readDate)
-  const endDates = [...new Set([scale.dates[0], scale.dates.at(-1)])]
+  const nameOf = (date: string): string => (date === utcDate(now) ? 'Today' : formatDate(date, now))
   const followTouch = ({ nativeEvent }: GestureResponderEvent) => setPointerX(nativeEvent.locationX)
   const stopReading = () => setPointerX(null)
 
   return (
     <Column gap="xs">
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        style={{ height }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={followTouch}
-        onResponderMove={followTouch}
-        onResponderRelease={stopReading}
-        onResponderTerminate={stopReading}
-        onPointerMove={({ nativeEvent }) => setPointerX(nativeEvent.offsetX)}
-        onPointerLeave={stopReading}
-      >
-        {width > 0 && (
+      <Row gap="xs" style={{ height }}>
+        <View
+          accessible
+          role="img"
+          aria-label={summary}
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={followTouch}
+          onResponderMove={followTouch}
+          onResponderRelease={stopReading}
+          onResponderTerminate={stopReading}
+          onPointerMove={({ nativeEvent }) => setPointerX(nativeEvent.offsetX)}
+          onPointerLeave={stopReading}
+        >
           <View aria-hidden style={styles.drawing}>
-            <Svg width={width} height={height}>
-              <Defs>
-                <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={colors[main.color]} stopOpacity={0.3} />
-                  <Stop offset="1" stopColor={colors[main.color]} stopOpacity={0} />
-                </LinearGradient>
-              </Defs>
-              <Path d={areaPath(main.points, scale, height)} fill={`url(#${fadeId})`} />
-              {readDate !== undefined && (
-                <Line
-                  x1={scale.x(readDate)}
-                  x2={scale.x(readDate)}
-                  y1={0}
-                  y2={height}
-                  stroke={colors.outline}
-                />
-              )}
-              {drawn.map(({ name, color, dashed, points }) => (
-                <Path
-                  key={name}
-                  d={linePath(points, scale)}
-                  fill="none"
-                  strokeLinejoin="round"
-                  {...strokeOf(color, dashed)}
-                />
-              ))}
-              {drawn.map((line) => {
-                // A lone point draws no line, so it always has a marker.
-                const point = line.points.length === 1 ? line.points[0] : readPoint(line)
-                return (
-                  point && (
-                    <Circle
-                      key={line.name}
-                      cx={scale.x(point.date)}
-                      cy={scale.y(point.minor)}
-                      r={4}
-                      fill={colors[line.color]}
-                    />
-                  )
-                )
-              })}
-            </Svg>
+            {width > 0 && <ChartDrawing series={drawn} {...{ scale, width, height, readDate }} />}
+            {readDate && (
+              // On the far side from the finger.
+              <Text
+                variant="control"
+                color="heading"
+                style={[
+                  styles.readDate,
+                  scale.x(readDate) > width / 2 ? { left: 0 } : { right: 0 },
+                ]}
+              >
+                {nameOf(readDate)}
+              </Text>
+            )}
           </View>
-        )}
-      </View>
-      <Row spread style={readDate !== undefined && styles.centered}>
-        {(readDate === undefined ? endDates : [readDate]).map(
-          (date) =>
-            date && (
-              <Text key={date} variant="detail" color={readDate ? 'heading' : 'label'}>
-                {formatDate(date, now)}
-              </Text>
-            ),
-        )}
+        </View>
+        <AmountAxis scale={scale} currency={currency} />
       </Row>
-      <Row wrap gap="md" style={[styles.centered, styles.legend]}>
-        {drawn.map((line) => {
-          const point = readPoint(line)
-          return (
-            <Row key={line.name} gap="xs">
-              <Svg width={12} height={4}>
-                <Line x1={0} x2={12} y1={2} y2={2} {...strokeOf(line.color, line.dashed)} />
-              </Svg>
-              <Text variant="detail" color={point ? 'heading' : 'secondary'}>
-                {point
-                  ? `${line.name} ${formatMoney({ minor: point.minor, currency })}`
-                  : line.name}
-              </Text>
-            </Row>
-          )
-        })}
+      <Row wrap style={[styles.caption, { justifyContent: readDate ? 'center' : 'space-between' }]}>
+        {!readDate && (
+          <Text variant="detail" color="label">
+            {nameOf(firstDate)}
+          </Text>
+        )}
+        <Row wrap style={styles.caption}>
+          {drawn.map((line) => {
+            const point = line.points.find(({ date }) => date === readDate)
+            return (
+              <Row key={line.name} gap="xs">
+                <LineSwatch line={line} />
+                <Text variant="detail" color={point ? 'heading' : 'secondary'}>
+                  {point
+                    ? `${line.name} ${formatMoney({ minor: point.minor, currency })}`
+                    : line.name}
+                </Text>
+              </Row>
+            )
+          })}
+        </Row>
+        {!readDate && (
+          <Text variant="detail" color="label">
+            {nameOf(lastDate)}
+          </Text>
+        )}
       </Row>
     </Column>
   )
 }
 
-function strokeOf(color: ColorName, dashed = false) {
-  return {
-    stroke: colors[color],
-    strokeWidth: dashed ? 1.25 : 2,
-    strokeDasharray: dashed ? '4 4' : undefined,
+function AmountAxis({
+  scale: { low, high },
+  currency,
+}: {
+  scale: ChartScale
+  currency: string
+}): ReactNode {
+  const write = (minor: number): string => {
+    if (toAmount(high - low, currency) < WHOLE_UNITS_FROM) return formatMoney({ minor, currency })
+    const rounded = toMoney(Math.round(toAmount(minor, currency)), currency)
+    return formatMoney(rounded).replace(/\.0+$/, '')
   }
+  return (
+    <Column aria-hidden style={[styles.axis, low === high && { justifyContent: 'center' }]}>
+      {[...new Set([high, low])].map((minor) => (
+        <Text key={minor} variant="detail" color="label" style={styles.amount}>
+          {write(minor)}
+        </Text>
+      ))}
+    </Column>
+  )
 }
 
 const styles = StyleSheet.create({
+  plot: { flex: 1, alignSelf: 'stretch' },
   // Touches land on the frame, so their positions are measured from its edge.
-  drawing: { pointerEvents: 'none' },
-  centered: { justifyContent: 'center' },
-  legend: { rowGap: 0 },
+  drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  readDate: {
+    position: 'absolute',
+    top: '40%',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.badge,
+    backgroundColor: colors.inset,
+  },
+  axis: { alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'space-between' },
+  // Centres each amount on its grid line.
+  amount: { fontSize: 12, lineHeight: 2 * INSET },
+  caption: { flexShrink: 1, rowGap: 0 },
 })

@@ -6,12 +6,15 @@ export interface ChartPoint {
 export interface ChartScale {
   /** Every date that has a point, oldest first. */
   dates: string[]
+  /** The least and the greatest amount. */
+  low: number
+  high: number
   x: (date: string) => number
   y: (minor: number) => number
 }
 
 /** Keeps a line's stroke and its marker inside the drawing. */
-const INSET = 6
+export const INSET = 7
 
 /** Places points by date, so that a missed day leaves a gap of its true width. */
 export function chartScale(
@@ -24,13 +27,15 @@ export function chartScale(
   const span = Date.parse(dates.at(-1) ?? '') - start
   const amounts = points.map(({ minor }) => minor)
   const low = Math.min(...amounts)
-  const rise = Math.max(...amounts) - low
+  const high = Math.max(...amounts)
   const place = (part: number, whole: number, length: number): number =>
     INSET + (whole > 0 ? part / whole : 0.5) * (length - 2 * INSET)
   return {
     dates,
+    low,
+    high,
     x: (date) => place(Date.parse(date) - start, span, width),
-    y: (minor) => height - place(minor - low, rise, height),
+    y: (minor) => height - place(minor - low, high - low, height),
   }
 }
 

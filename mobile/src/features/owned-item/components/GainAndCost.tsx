@@ -17,7 +17,9 @@ export function GainAndCost({
       </Column>
       <Column>
         <Text variant="label">Cost</Text>
-        <Text variant="figure">{of.cost ? formatMoney(of.cost) : '—'}</Text>
+        <Text variant="figure" color={of.cost ? 'heading' : 'secondary'}>
+          {of.cost ? formatMoney(of.cost) : '—'}
+        </Text>
       </Column>
     </Row>
   )

@@ -1,6 +1,5 @@
 import { formatSignedMoney, formatSignedPercent, type Money } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
-import type { TextStyle } from 'react-native'
 import { Text } from '@/components/ui'
 import type { ColorName, TextVariant } from '@/theme'
 
@@ -12,16 +11,11 @@ export function gainColor(gain: Money | null): ColorName {
 interface Props {
   of: { gain: Money | null; gainPercent: number | null }
   variant?: TextVariant
-  style?: TextStyle
 }
 
-export function GainText({
-  of: { gain, gainPercent },
-  variant = 'figure',
-  style,
-}: Props): ReactNode {
+export function GainText({ of: { gain, gainPercent }, variant = 'figure' }: Props): ReactNode {
   return (
-    <Text variant={variant} color={gainColor(gain)} style={style}>
+    <Text variant={variant} color={gainColor(gain)}>
       {gain ? `${formatSignedMoney(gain)} ${formatSignedPercent(gainPercent)}` : '—'}
     </Text>
   )

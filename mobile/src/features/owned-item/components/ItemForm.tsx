@@ -1,45 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
   formatMoney,
-  itemConditionSchema,
-  localDate,
-  MAX_NOTES_LENGTH,
   multiplyMoney,
   type OwnedItemFields,
   type SetSummary,
 } from '@set-tracker/domain'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, useEffect } from 'react'
-import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form'
-import {
-  Button,
-  Column,
-  ConfirmDialog,
-  DateField,
-  ErrorText,
-  Field,
-  type FieldProps,
-  type InputProps,
-  Row,
-  Screen,
-  ScreenScroll,
-  Select,
-  Text,
-  TextField,
-} from '@/components/ui'
+import { useForm, useWatch } from 'react-hook-form'
+import { Button, ConfirmDialog, ErrorText, Row, Screen, ScreenScroll, Text } from '@/components/ui'
+import { usePricingContext } from '@/hooks/usePricingContext'
 import { goBack } from '@/services/navigation'
 import { readPrice } from '@/services/typed-price'
 import { useLeaveGuard } from '../hooks/useLeaveGuard'
-import { itemFormSchema, type ItemFormValues, quantityTextSchema, toFormValues } from '../item-form'
-import { CONDITION_LABELS } from '../wording'
+import {
+  type ItemFormControl,
+  itemFormSchema,
+  likelyCurrencies,
+  quantityTextSchema,
+  toFormValues,
+} from '../item-form'
+import { ItemFields } from './ItemFields'
 import { SetHeading } from './SetHeading'
-
-type FormControl = Control<ItemFormValues, unknown, OwnedItemFields>
-
-const CONDITIONS = itemConditionSchema.options.map((value) => ({
-  value,
-  label: CONDITION_LABELS[value],
-}))
 
 interface Props {
   title: string
@@ -50,7 +32,7 @@ interface Props {
 
 export function ItemForm({ title, set, initial, onSave }: Props): ReactNode {
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(itemFormSchema(initial)),
+    resolver: zodResolver(itemFormSchema(initial.setNumber)),
     defaultValues: toFormValues(initial),
     mode: 'onTouched',
   })
@@ -61,12 +43,16 @@ export function ItemForm({ title, set, initial, onSave }: Props): ReactNode {
     if (save.isSuccess) goBack()
   }, [save.isSuccess])
 
-  const submit = handleSubmit((fields) => save.mutate(fields))
+  const isBusy = save.isPending || save.isSuccess
+  const submit = (): void => {
+    if (!isBusy) void handleSubmit((fields) => save.mutate(fields))()
+  }
+  const currencies = likelyCurrencies(set, [initial.currency, usePricingContext().currency])
   const footer = (
     <>
       <ErrorText>{save.error?.message}</ErrorText>
-      <TotalPaid control={control} currency={initial.currency} />
-      <Button label="Save" busy={save.isPending || save.isSuccess} onPress={() => void submit()} />
+      <TotalPaid control={control} />
+      <Button label="Save" busy={isBusy} onPress={submit} />
     </>
   )
 
@@ -74,64 +60,7 @@ export function ItemForm({ title, set, initial, onSave }: Props): ReactNode {
     <Screen back title={title} footer={footer}>
       <ScreenScroll>
         <SetHeading set={set} />
-        <Controller
-          control={control}
-          name="condition"
-          render={({ field }) => (
-            <Field
-              label="Condition"
-              hint={`Valued at the ${field.value === 'sealed' ? 'new' : 'used'} price.`}
-            >
-              <Select
-                label="Condition"
-                choices={CONDITIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </Field>
-          )}
-        />
-        <Row gap="md" style={{ alignItems: 'flex-start' }}>
-          <Column grow>
-            <TypedField
-              control={control}
-              name="quantity"
-              label="Quantity"
-              inputMode="numeric"
-              selectTextOnFocus
-            />
-          </Column>
-          <Column style={{ flex: 2 }}>
-            <TypedField
-              control={control}
-              name="purchasePrice"
-              label="Price each"
-              inputMode="decimal"
-              placeholder="Unknown"
-              hint={`In ${initial.currency}. Enter 0 for a gift.`}
-            />
-          </Column>
-        </Row>
-        <Controller
-          control={control}
-          name="purchaseDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Purchase date"
-              value={field.value}
-              latest={localDate(new Date())}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <TypedField
-          control={control}
-          name="notes"
-          label="Notes"
-          multiline
-          hint={`Up to ${MAX_NOTES_LENGTH} characters.`}
-        />
+        <ItemFields control={control} currencies={currencies} onSubmit={submit} />
       </ScreenScroll>
       {leaveQuestion && (
         <ConfirmDialog
@@ -145,30 +74,11 @@ export function ItemForm({ title, set, initial, onSave }: Props): ReactNode {
   )
 }
 
-interface TypedFieldProps extends FieldProps, InputProps {
-  control: FormControl
-  name: 'quantity' | 'purchasePrice' | 'notes'
-}
-
-function TypedField({ control, name, ...props }: TypedFieldProps): ReactNode {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name })
-  return (
-    <TextField
-      ref={ref}
-      value={value}
-      error={fieldState.error?.message}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      {...props}
-    />
-  )
-}
-
-function TotalPaid({ control, currency }: { control: FormControl; currency: string }): ReactNode {
-  const [quantityText, priceText] = useWatch({ control, name: ['quantity', 'purchasePrice'] })
+function TotalPaid({ control }: { control: ItemFormControl }): ReactNode {
+  const [quantityText, priceText, currency] = useWatch({
+    control,
+    name: ['quantity', 'purchasePrice', 'currency'],
+  })
   const quantity = quantityTextSchema.safeParse(quantityText).data
   const price = readPrice(priceText, currency)
   const total = quantity && 'money' in price && price.money && multiplyMoney(price.money, quantity)

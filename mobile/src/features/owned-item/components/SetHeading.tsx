@@ -1,5 +1,6 @@
 import { formatCount, type SetSummary } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
+import { describeSet } from '@/components/sets/SetRow'
 import { Column, Picture, Row, Text } from '@/components/ui'
 
 export function SetHeading({ set }: { set: SetSummary }): ReactNode {
@@ -10,9 +11,7 @@ export function SetHeading({ set }: { set: SetSummary }): ReactNode {
         <Text role="heading" aria-level={2} variant="subheading">
           {set.name}
         </Text>
-        <Text variant="detail">
-          {[set.setNumber, set.theme, set.year].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="detail">{describeSet(set)}</Text>
         {set.pieces ? <Text variant="detail">{formatCount(set.pieces, 'piece')}</Text> : null}
       </Column>
     </Row>

@@ -25,7 +25,10 @@ export function CaveatFilters({ items, value, onChange }: Props): ReactNode {
           aria-checked={caveat === value}
           onPress={() => onChange(caveat === value ? null : caveat)}
         >
-          <Badge tone={caveat === value ? 'accent' : 'caution'} label={`${count} ${caveat}`} />
+          <Badge
+            tone={caveat === value ? 'accent' : 'caution'}
+            label={`${count.toLocaleString('en-US')} ${caveat}`}
+          />
         </Touchable>
       ))}
     </Row>

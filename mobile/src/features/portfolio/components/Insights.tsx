@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, Column, Row, Text, Touchable } from '@/components/ui'
+import { Button, Card, Column, Row, Text, Touchable } from '@/components/ui'
 import { GainText } from '@/features/owned-item'
 import { colors, radius, space } from '@/theme'
 import type { PortfolioItem } from '../list-rows'
@@ -14,12 +14,12 @@ interface Props {
   currency: string
 }
 
+const THEMES_AT_FIRST = 6
+
 /** Folded at first, so that the list of sets starts on the first screen. */
 export function Insights({ items, currency }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
-  const performers = useMemo(() => findPerformers(items), [items])
-  const shares = useMemo(() => themeShares(items, currency), [items, currency])
-  if (!performers && shares.length < 2) return null
+  if (items.filter(({ value }) => value).length < 2) return null
 
   const Chevron = isOpen ? ChevronUp : ChevronDown
   return (
@@ -30,25 +30,38 @@ export function Insights({ items, currency }: Props): ReactNode {
           <Chevron size={20} color={colors.secondary} />
         </Row>
       </Touchable>
-      {isOpen && (
-        <Column gap="md" style={styles.content}>
-          {performers && (
-            <Row gap="md" style={styles.performers}>
-              <Performer title="Best" valued={performers.best} />
-              <Performer title="Worst" valued={performers.worst} />
-            </Row>
-          )}
-          {shares.length > 0 && (
-            <Column gap="sm">
-              <Text variant="label">Share of value</Text>
-              {shares.map((share) => (
-                <ShareBar key={share.theme} {...share} />
-              ))}
-            </Column>
-          )}
-        </Column>
-      )}
+      {isOpen && <Findings items={items} currency={currency} />}
     </Card>
+  )
+}
+
+function Findings({ items, currency }: Props): ReactNode {
+  const [themesShown, setThemesShown] = useState(THEMES_AT_FIRST)
+  const performers = useMemo(() => findPerformers(items), [items])
+  const shares = useMemo(() => themeShares(items, currency), [items, currency])
+  return (
+    <Column gap="md" style={styles.content}>
+      {performers && (
+        <Row gap="md" style={styles.performers}>
+          <Performer title="Best" valued={performers.best} />
+          <Performer title="Worst" valued={performers.worst} />
+        </Row>
+      )}
+      <Column gap="sm">
+        <Text variant="label">Share of value</Text>
+        {shares.slice(0, themesShown).map((share) => (
+          <ShareBar key={share.theme} {...share} />
+        ))}
+        {shares.length > themesShown && (
+          <Button
+            compact
+            kind="link"
+            label={`Show all ${shares.length} themes`}
+            onPress={() => setThemesShown(Infinity)}
+          />
+        )}
+      </Column>
+    </Column>
   )
 }
 

@@ -1,6 +1,7 @@
 import {
   formatCount,
   groupItems,
+  mostlyStaleSince,
   priceCaveat,
   type PriceCaveat,
   valuePortfolio,
@@ -8,26 +9,23 @@ import {
 import { FlashList } from '@shopify/flash-list'
 import { useMutation } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react'
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { Button, Column, EmptyState, Row, screenContent, SearchInput, Text } from '@/components/ui'
 import type { CollectionItem } from '@/hooks/useOwnedItems'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { usePortfolioChoices } from '../hooks/usePortfolioChoices'
 import { filterItems, type PortfolioRow, toRows } from '../list-rows'
-import { CaveatFilters } from './CaveatFilters'
 import { GroupHeading } from './GroupHeading'
 import { Insights } from './Insights'
 import { ItemRow } from './ItemRow'
 import { ListControls } from './ListControls'
 import { TotalsCard } from './TotalsCard'
 
+const DRAW_DISTANCE = 150
+
 interface Props {
   collection: CollectionItem[]
   onRefresh: () => Promise<unknown>
-}
-
-function renderRow({ item: row }: { item: PortfolioRow }) {
-  return row.kind === 'group' ? <GroupHeading group={row.group} /> : <ItemRow valued={row.valued} />
 }
 
 export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
@@ -54,6 +52,16 @@ export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
     () => toRows(groupItems(shown, { groupBy, sortBy }, context.currency)),
     [shown, groupBy, sortBy, context.currency],
   )
+  const isMostlyStale = useMemo(() => mostlyStaleSince(items) !== null, [items])
+  const renderRow = useCallback(
+    ({ item: row }: { item: PortfolioRow }) =>
+      row.kind === 'group' ? (
+        <GroupHeading group={row.group} />
+      ) : (
+        <ItemRow valued={row.valued} isMostlyStale={isMostlyStale} />
+      ),
+    [isMostlyStale],
+  )
   const isFiltered = shown.length < items.length
 
   function showAll(): void {
@@ -63,9 +71,7 @@ export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
 
   const header = (
     <Column gap="sm">
-      <TotalsCard items={items} totals={totals}>
-        <CaveatFilters items={items} value={caveat} onChange={setChosenCaveat} />
-      </TotalsCard>
+      <TotalsCard items={items} totals={totals} caveat={caveat} onCaveatChange={setChosenCaveat} />
       <Insights
         items={items}
         currency={totals.find(({ value }) => value)?.currency ?? context.currency}
@@ -77,7 +83,7 @@ export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
           <Text
             variant="detail"
             aria-live="polite"
-          >{`Showing ${shown.length} of ${formatCount(items.length, 'item')}`}</Text>
+          >{`Showing ${shown.length.toLocaleString('en-US')} of ${formatCount(items.length, 'item')}`}</Text>
           <Button compact kind="link" label="Show all" onPress={showAll} />
         </Row>
       )}
@@ -90,6 +96,8 @@ export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
+      // Regrouping redraws every mounted row, so few are kept beyond the screen's edges.
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
