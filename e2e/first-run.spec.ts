@@ -22,7 +22,7 @@ test('every screen with made-up figures says so', async ({ page, signIn }) => {
   for (const address of SCREENS_WITH_MADE_UP_FIGURES) {
     await page.goto(address)
     await finishLoading(page)
-    const labels = page.getByText('Sample data').filter({ visible: true })
+    const labels = page.getByText(/Sample (data|brick)/).filter({ visible: true })
     await expect.soft(labels, address).not.toHaveCount(0)
   }
 })

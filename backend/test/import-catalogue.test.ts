@@ -70,6 +70,42 @@ describe('merging', () => {
     expect(await rows('sets')).toMatchObject([{ name: 'Time Machine' }])
   })
 
+  it('passes over unchanged files on a later day, unless another of their kind came since', async () => {
+    const { context, run, rows } = await testImporter()
+    const readIn = async (files) =>
+      (await run(files)).files.filter((file) => !file.isUnchanged).map(({ name }) => name)
+    const files = { ...SOURCES, 'more.csv': 'setNumber,retailPrice\n10300-1,5' }
+    await run(files)
+    context.now = () => new Date('2026-09-02T12:00:00Z')
+    expect(await readIn(files)).toEqual([])
+
+    files['facts.csv'] = 'setNumber,retailPrice\n10300-1,7'
+    expect(await readIn(files)).toEqual(['facts.csv', 'more.csv'])
+    expect(await rows('retail_prices', 'price_minor')).toMatchObject([{ price_minor: 500 }, {}])
+    expect(await readIn({ 'facts.csv': files['facts.csv'] })).toEqual(['facts.csv'])
+  })
+
+  it('reads a file again for a new --as-of, and for prices that were in the future', async () => {
+    const { context, run, rows } = await testImporter()
+    const header = 'setNumber,condition,price,currency,date'
+    const undated = { 'p.csv': `${header}\n1-1,new,5,USD,` }
+    const early = { 'p.csv': `${header}\n1-1,new,5,USD,2026-08-03\n1-1,new,5,USD,2026-09-09` }
+    await run(undated, { asOf: '2026-08-01' })
+    await run(undated, { asOf: '2026-08-08' })
+    expect(await rows('price_quotes')).toMatchObject([{ fetched_at: '2026-08-08T00:00:00.000Z' }])
+    await run(early)
+    context.now = () => new Date('2026-09-09T12:00:00Z')
+    await run(early)
+    expect(await rows('price_quotes')).toMatchObject([{ fetched_at: '2026-09-09T00:00:00.000Z' }])
+  })
+
+  it('joins a price to a set that comes later in another letter case', async () => {
+    const { run, rows } = await testImporter()
+    await run({ 'p-2026-08-01.csv': 'setNumber,condition,price,currency\nkc1-1,new,5,USD' })
+    await run({ 'sets.csv': 'setNumber,name\nKC1-1,Key chain' })
+    expect((await rows('sets'))[0].set_number).toBe((await rows('price_quotes'))[0].set_number)
+  })
+
   it('marks gear, joins numbers that differ in case, and keeps only web images', async () => {
     const { run, rows } = await testImporter()
     await run({
@@ -102,6 +138,17 @@ describe('merging', () => {
       { part_id: '3001', quantity: 4 },
       { part_id: '3003', quantity: 1 },
     ])
+  })
+
+  it('gathers a list that is scattered over a large file, and keeps its pictures', async () => {
+    const { db, run } = await testImporter()
+    const header = 'inventory_id,part_num,color_id,quantity,img_url\n'
+    const others = Array.from({ length: 10_500 }, (_, index) => `${index + 2},3001,0,1,\n`).join('')
+    await run({ 'p.csv': `${header}1,3001,0,9,https://images.example/3001.jpg` })
+    await run({ 'p.csv': `${header}1,3001,0,2,\n${others}1,3001,0,3,\n1,3002,0,many,` })
+    expect(
+      await db.selectFrom('inventory_parts').selectAll().where('inventory_id', '=', 1).execute(),
+    ).toMatchObject([{ quantity: 5, image_url: 'https://images.example/3001.jpg' }])
   })
 
   it('stores reviews once, as plain text', async () => {

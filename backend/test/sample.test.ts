@@ -65,15 +65,10 @@ test('a real catalogue removes the sample, fires no watch, and keeps what users 
   expect((await rowsOf('sets')).map((set) => set.set_number).sort()).toEqual(['10300-1', '75192-1'])
   expect((await demo.get('/owned-items')).body.items).toMatchObject([{ setNumber: '75192-1' }])
   expect(await rowsOf('watches')).toMatchObject([{ state: 'active', is_due: 0 }])
-  expect(await rowsOf('portfolio_snapshots')).toEqual([])
-  for (const table of [
-    'price_quotes',
-    'price_history',
-    'reviews',
-    'news_articles',
-    'parts',
-    'minifigs',
-  ]) {
+  for (const table of ['portfolio_snapshots', 'parts', 'minifigs']) {
+    expect(await rowsOf(table)).toEqual([])
+  }
+  for (const table of ['price_quotes', 'price_history', 'reviews', 'news_articles']) {
     expect(JSON.stringify(await rowsOf(table))).not.toContain(SAMPLE_SOURCE)
   }
 })

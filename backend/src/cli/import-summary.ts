@@ -2,7 +2,7 @@ import { formatCount } from '@set-tracker/domain'
 import type { FileReport, RowProblem } from '../imports/file-report'
 import type { ImportReport } from '../services/catalogue-import'
 
-const PROBLEMS_SHOWN = { skipped: 20, notes: 3 }
+const PROBLEMS_SHOWN = { skipped: 50, notes: 3 }
 
 function listing(name: string, problems: RowProblem[], most: number, prefix = ''): string[] {
   return problems

@@ -27,6 +27,7 @@ async function importPaths(context: Context, paths: string[], flags: ImportFlags
   bar.start(1, 0, { step: 'Checking', fileName: '' })
   const report = await importFiles(context, await listImportFiles(paths), {
     asOf: flags.asOf,
+    rereads: flags.verbose,
     onProgress({ done, total, ...labels }) {
       bar.setTotal(total)
       bar.update(done, labels)

@@ -37,7 +37,7 @@ program
   .argument('[paths...]', 'files or folders; with none, every source in sources.json')
   .option('--as-of <date>', 'the date (YYYY-MM-DD) of prices whose rows have none')
   .option('--force', 'with no path, also ask price APIs for prices that are still fresh')
-  .option('--verbose', 'list every remark on the rows that were imported')
+  .option('--verbose', 'read unchanged files too, and list more skipped rows and remarks')
   .addHelpText(
     'after',
     `

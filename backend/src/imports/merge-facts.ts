@@ -28,13 +28,14 @@ export interface SetFacts {
 export type FactsByOrigin = Partial<Record<FactOrigin, SetFacts>>
 
 /** Known values replace, unknown ones erase nothing, and barcodes add up. */
-export function overlay(base: SetFacts, top: SetFacts = {}): SetFacts {
-  return {
-    ...base,
-    ...Object.fromEntries(Object.entries(top).filter(([, value]) => value !== null)),
-    barcodes: [...new Set([...(base.barcodes ?? []), ...(top.barcodes ?? [])])],
-    retailPrices: { ...base.retailPrices, ...top.retailPrices },
-  }
+export function overlay(base: SetFacts, top?: SetFacts): SetFacts {
+  if (!top) return base
+  const merged: Record<string, unknown> = { ...base }
+  for (const [name, value] of Object.entries(top)) if (value !== null) merged[name] = value
+  if (base.barcodes && top.barcodes)
+    merged.barcodes = [...new Set([...base.barcodes, ...top.barcodes])]
+  if (base.retailPrices) merged.retailPrices = { ...base.retailPrices, ...top.retailPrices }
+  return merged
 }
 
 export function mergeOrigins(byOrigin: FactsByOrigin): SetFacts {
@@ -57,11 +58,11 @@ export function rootTheme(
 /** The row to serve, or null while no source names the set. Stored values fill what is unknown. */
 export function servedSet(
   setNumber: string,
-  byOrigin: FactsByOrigin,
+  facts: SetFacts,
+  rebrickableTheme: string | null,
   stored: StoredSet | undefined,
   today: string,
 ): Omit<StoredSet, 'updated_at'> | null {
-  const facts = mergeOrigins(byOrigin)
   const name = facts.name ?? stored?.name
   if (name === undefined) return null
 
@@ -69,7 +70,7 @@ export function servedSet(
   const exitDate = facts.exitDate ?? stored?.exit_date ?? null
   const status = facts.status ?? (exitDate === null ? null : statusOn(today, exitDate))
   const inStock = facts.inStock ?? null
-  const isMerchandise = [theme, byOrigin.rebrickable?.theme].some((each) =>
+  const isMerchandise = [theme, rebrickableTheme].some((each) =>
     MERCHANDISE_THEMES.has(each?.toLowerCase() ?? ''),
   )
   return {

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util'
 import { utcDate } from '@set-tracker/domain'
 import type { Database } from '../db/database'
 import type { FactOrigin, RetailPriceRow, SetBarcodeRow, SetFactsRow } from '../db/tables/catalogue'
@@ -21,6 +20,10 @@ export interface FactsUpdate {
   facts?: SetFacts
 }
 
+function differs<Row extends object>(stored: Row | undefined, fresh: Row): boolean {
+  return (Object.keys(fresh) as (keyof Row)[]).some((name) => stored?.[name] !== fresh[name])
+}
+
 /**
  * Stores what a source says, and merges each set again from all its sources.
  * Takes a transaction and one batch of updates. Gives the numbers that are now in the catalogue.
@@ -36,10 +39,10 @@ export async function recordFacts(
   const updatesBySet = groupBy(updates, (update) => update.setNumber)
   const inputs = await readMergeInputs(transaction, [...updatesBySet.keys()])
   const storedFacts = groupBy(inputs.facts, (row) => row.set_number)
-  const storedRetail = groupBy(inputs.retailPrices, (row) => row.set_number)
   const storedSets = new Map(inputs.sets.map((set) => [set.set_number, set]))
   const themes = new Map(inputs.themes.map((theme) => [theme.theme_id, theme]))
 
+  const [today, updated_at] = [utcDate(now), now.toISOString()]
   const factRows: SetFactsRow[] = []
   const sets: StoredSet[] = []
   const barcodes: SetBarcodeRow[] = []
@@ -51,32 +54,28 @@ export async function recordFacts(
     for (const row of storedFacts.get(set_number) ?? []) {
       byOrigin[row.origin] = JSON.parse(row.facts) as SetFacts
     }
-    const before = byOrigin[origin]
     for (const { facts } of setUpdates) {
       if (facts) byOrigin[origin] = overlay(byOrigin[origin] ?? {}, facts)
     }
-    if (!isDeepStrictEqual(before, byOrigin[origin])) {
+    if (setUpdates.some(({ facts }) => facts)) {
       factRows.push({ set_number, origin, facts: JSON.stringify(byOrigin[origin]) })
     }
+    const theme = rootTheme(themes, byOrigin.rebrickable?.themeId)
     byOrigin.rebrickable = {
       ...byOrigin.rebrickable,
-      theme: rootTheme(themes, byOrigin.rebrickable?.themeId),
+      theme,
       minifigCount: inputs.minifigCounts.get(set_number) ?? null,
     }
 
     const stored = storedSets.get(set_number)
-    const served = servedSet(set_number, byOrigin, stored, utcDate(now))
+    const merged = mergeOrigins(byOrigin)
+    const served = servedSet(set_number, merged, theme, stored, today)
     if (!served) continue
     listed.add(set_number)
-    if (!isDeepStrictEqual({ ...stored }, { ...served, updated_at: stored?.updated_at })) {
-      sets.push({ ...served, updated_at: now.toISOString() })
-    }
-    const merged = mergeOrigins(byOrigin)
+    if (differs(stored, served)) sets.push({ ...served, updated_at })
     for (const ean13 of merged.barcodes ?? []) barcodes.push({ ean13, set_number })
     for (const [currency, price_minor] of Object.entries(merged.retailPrices ?? {})) {
-      const known = storedRetail.get(set_number)?.find((row) => row.currency === currency)
-      if (known?.price_minor !== price_minor)
-        retailPrices.push({ set_number, currency, price_minor })
+      retailPrices.push({ set_number, currency, price_minor })
     }
   }
 
@@ -84,6 +83,5 @@ export async function recordFacts(
   await upsertRows(transaction, 'sets', sets)
   await upsertRows(transaction, 'set_barcodes', barcodes)
   await upsertRows(transaction, 'retail_prices', retailPrices)
-  if (retailPrices.length > 0) await bumpRevision(transaction, 'prices')
   return listed
 }

@@ -2,6 +2,8 @@ import type { WriteBriefly } from './brief-writes'
 import { type CheckedFile, type ImportRun, readEntry, scopeFor } from './checked-file'
 
 const ROWS_PER_TRANSACTION = 2000
+/** These are several times quicker to write, and each commit waits for the disk. */
+const LIST_ROWS_PER_TRANSACTION = 10_000
 
 /** Holds each list's entries back until its last row, so that no list is ever stored in part. */
 function wholeLists(
@@ -29,6 +31,7 @@ export async function writeFile(
   const { layout, batches } = file.table
   const scope = scopeFor(file, run)
   const completedBy = wholeLists(file.listEnds)
+  const batchSize = layout.listOf ? LIST_ROWS_PER_TRANSACTION : ROWS_PER_TRANSACTION
   const ready: unknown[] = []
   const flush = async (): Promise<void> => {
     const entries = ready.splice(0)
@@ -44,7 +47,7 @@ export async function writeFile(
       const listId = layout.listOf?.(row) ?? null
       if (listId !== null) for (const each of completedBy(listId, row.line, entry)) ready.push(each)
       else if (entry !== null) ready.push(entry)
-      if (ready.length >= ROWS_PER_TRANSACTION) await flush()
+      if (ready.length >= batchSize) await flush()
     }
   }
   await flush()

@@ -2,14 +2,13 @@ import type { SetStatus } from '@set-tracker/domain'
 import type { Selectable } from 'kysely'
 import { inBatches } from '../db/batches'
 import type { Database } from '../db/database'
-import type { RetailPriceRow, SetFactsRow, SetRow, ThemeRow } from '../db/tables/catalogue'
+import type { SetFactsRow, SetRow, ThemeRow } from '../db/tables/catalogue'
 
 export type StoredSet = Selectable<SetRow>
 
 export interface MergeInputs {
   facts: SetFactsRow[]
   sets: StoredSet[]
-  retailPrices: RetailPriceRow[]
   minifigCounts: Map<string, number>
   themes: ThemeRow[]
 }
@@ -38,11 +37,6 @@ export async function readMergeInputs(db: Database, setNumbers: string[]): Promi
       .execute(),
     sets: await db
       .selectFrom('sets')
-      .selectAll()
-      .where(...named)
-      .execute(),
-    retailPrices: await db
-      .selectFrom('retail_prices')
       .selectAll()
       .where(...named)
       .execute(),

@@ -12,7 +12,8 @@ const MINIFIGS = [
   { name: 'Star Pilot', cents: 980, sets: ['75301-1', '75355-1', '75313-1'] },
   { name: 'Castle Guard', cents: 760, sets: ['10305-1', '21325-1', '31120-1'] },
 ]
-const PARTS = ['Brick 2 x 4', 'Plate 1 x 2', 'Tile 2 x 2', 'Slope 2 x 1']
+// A part has no source to credit, so its name says that it is made up.
+const PARTS = ['Sample brick', 'Sample plate', 'Sample tile', 'Sample slope']
 const COLORS = ['Black', 'Red', 'Light Grey']
 const SETS_WITH_PARTS = ['10300-1', '60393-1', '75301-1']
 
@@ -30,10 +31,7 @@ export async function writeSampleInventories(db: Database): Promise<void> {
 
   for (const [index, { name, cents, sets }] of MINIFIGS.entries()) {
     const fig_id = `${SAMPLE_ID_PREFIX}fig-${index + 1}`
-    await db
-      .insertInto('minifigs')
-      .values({ fig_id, name: `${name} (${SAMPLE_SOURCE})` })
-      .execute()
+    await db.insertInto('minifigs').values({ fig_id, name }).execute()
     await db
       .insertInto('minifig_values')
       .values({ fig_id, currency: 'USD', value_minor: cents, source: SAMPLE_SOURCE })
@@ -46,7 +44,7 @@ export async function writeSampleInventories(db: Database): Promise<void> {
 
   const parts = PARTS.map((name, index) => ({
     part_id: `${SAMPLE_ID_PREFIX}${index + 1}`,
-    name: `${name} (${SAMPLE_SOURCE})`,
+    name,
   }))
   const colors = COLORS.map((name, index) => ({ color_id: sampleId(index), name }))
   const lines = parts.flatMap(({ part_id }) =>

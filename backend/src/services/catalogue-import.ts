@@ -35,6 +35,8 @@ export interface ImportOptions {
   asOf?: string
   /** Credited for prices in our own layouts. */
   source?: string
+  /** Also reads the files that were imported before, so that their rows are reported on again. */
+  rereads?: boolean
   onProgress?: (progress: ImportProgress) => void
 }
 
@@ -98,11 +100,14 @@ async function writeFiles(
 export async function importFiles(
   { db, now }: Pick<Context, 'db' | 'now'>,
   files: readonly ImportFile[],
-  { asOf, source = DEFAULT_SOURCE, onProgress }: ImportOptions = {},
+  { asOf, source = DEFAULT_SOURCE, rereads, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
   const run: ImportRun = { now: now(), asOf, source, setNumbers: new SetNumbers() }
-  const plan = await planImport(files, await listImportedFiles(db), run, (fileName, done) =>
-    onProgress?.({ step: 'Checking', fileName, done, total: files.length }),
+  const plan = await planImport(
+    files,
+    rereads ? [] : await listImportedFiles(db),
+    run,
+    (fileName, done) => onProgress?.({ step: 'Checking', fileName, done, total: files.length }),
   )
   const accepted = plan.flatMap(({ checked }) => checked ?? [])
   if (accepted.length > 0) {

@@ -17,6 +17,7 @@ export async function testImporter() {
   const context = await testContext()
   context.now = () => new Date('2026-09-01T12:00:00Z')
   return {
+    context,
     db: context.db,
     run: async (files, options) =>
       importFiles(context, await listImportFiles([folderOf(files)]), options),

@@ -5,6 +5,7 @@ import type { Row } from '../table/row'
 import type { FileScope } from './layout'
 
 const MAX_ID_LENGTH = 64
+const WEB_ADDRESS = /^https?:\/\/[\w-]+(\.[\w-]+)*(:\d{1,5})?\//i
 
 export const UNDATED_PRICES =
   'The prices have no date. Pass --as-of YYYY-MM-DD, or put the date in the name of the file.'
@@ -52,7 +53,7 @@ export function isFuture(instant: string, now: Date): boolean {
 
 export function readImageUrl(row: Row, column: Column): string | null {
   const address = row.text(column)
-  return address && /^https?:\/\//i.test(address) && URL.canParse(address) ? address : null
+  return address && WEB_ADDRESS.test(address) ? address : null
 }
 
 /** A bad code is reported and left out, and the rest of its row is kept. */

@@ -55,9 +55,10 @@ export class RecordSplitter {
     const parser = new Papa.Parser({ delimiter: this.delimiter, newline: '\n' })
     const { data, errors, meta } = parser.parse(text, 0, true) as Papa.ParseResult<string[]>
     const misquoted = new Set(errors.map(({ row }) => data[row ?? -1]))
+    const hasQuotes = text.includes('"')
     const records: CsvRecord[] = []
     for (const cells of data) {
-      const lineBreaks = countLineBreaks(cells)
+      const lineBreaks = hasQuotes ? countLineBreaks(cells) : 0
       if (lineBreaks > 0 && misquoted.has(cells)) throw this.strayQuote()
       if (cells.some((cell) => cell.trim() !== '')) records.push({ line: this.nextLine, cells })
       this.nextLine += 1 + lineBreaks

@@ -8,7 +8,9 @@ import { RowError } from './errors'
 import { type Column, columnLabel, type Header } from './header'
 import { type DateOrder, readSpelledDate } from './spelled-date'
 
-const UNKNOWN = /^(|""|\{\?\}|-|#?n\/a|null)$/i
+const UNKNOWN = new Set(['', '""', '{?}', '-', 'n/a', '#n/a', 'null'])
+const LONGEST_UNKNOWN = 4
+const DIGITS = /^\d{1,9}$/
 const WHOLE_NUMBER = /^(-?\d{1,9}|\d{1,3}(?:[,.'’\s]\d{3}){1,2})(?:[.,]0{1,2})?$/
 const CURRENCY_SIGNS: Record<string, string> = { '€': 'EUR', '£': 'GBP', US$: 'USD' }
 const FLAGS = new Map([
@@ -49,8 +51,10 @@ export class Row {
   }
 
   text(column: Column): string | null {
-    const cell = this.cells[this.header.position(column)]?.trim() ?? ''
-    return UNKNOWN.test(cell) ? null : cell.replaceAll('\u00a0', ' ')
+    const position = this.header.position(column)
+    const cell = position < 0 ? '' : (this.cells[position]?.trim() ?? '')
+    if (cell.length <= LONGEST_UNKNOWN && UNKNOWN.has(cell.toLowerCase())) return null
+    return cell.includes('\u00a0') ? cell.replaceAll('\u00a0', ' ') : cell
   }
 
   /** A line break in a name or an id is the sign of a stray quote that swallowed other rows. */
@@ -63,7 +67,9 @@ export class Row {
   integer(column: Column, least = 0): number | null {
     const text = this.text(column)
     if (text === null) return null
-    const value = Number(WHOLE_NUMBER.exec(text)?.[1]?.replace(/[^\d-]/g, ''))
+    const value = Number(
+      DIGITS.test(text) ? text : WHOLE_NUMBER.exec(text)?.[1]?.replace(/[^\d-]/g, ''),
+    )
     if (!(value >= least)) throw this.wrong(column, `is not a whole number from ${least} up`)
     return value
   }

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs'
 import customParseFormat from 'dayjs/plugin/customParseFormat.js'
+import { LRUCache } from 'lru-cache'
 
 dayjs.extend(customParseFormat)
 
@@ -35,9 +36,7 @@ function toWords(text: string): string {
     .replace(/[a-z]/, (initial) => initial.toUpperCase())
 }
 
-/** `usualOrder`, from a file's other rows or its maker's habit, settles only "03/07/2025". */
-export function readSpelledDate(text: string, usualOrder?: DateOrder): SpelledDate {
-  if (text.length > LONGEST_DATE) return { kind: 'invalid' }
+function interpret(text: string, usualOrder?: DateOrder): SpelledDate {
   const [timeText = '', time = '0:00', zone = 'Z'] = TIME.exec(text) ?? []
   const words = toWords(text.slice(0, text.length - timeText.length))
   const found = (date: string | null): SpelledDate => {
@@ -53,6 +52,18 @@ export function readSpelledDate(text: string, usualOrder?: DateOrder): SpelledDa
   if (!dayFirst || !monthFirst || dayFirst === monthFirst) return found(dayFirst ?? monthFirst)
   if (!usualOrder) return { kind: 'ambiguous' }
   return found(usualOrder === 'day-first' ? dayFirst : monthFirst)
+}
+
+/** A file repeats a few dates many times, and each is slow to interpret. */
+const recentReadings = new LRUCache<string, SpelledDate>({ max: 5000 })
+
+/** `usualOrder`, from a file's other rows or its maker's habit, settles only "03/07/2025". */
+export function readSpelledDate(text: string, usualOrder?: DateOrder): SpelledDate {
+  if (text.length > LONGEST_DATE) return { kind: 'invalid' }
+  const key = `${usualOrder} ${text}`
+  const reading = recentReadings.get(key) ?? interpret(text, usualOrder)
+  recentReadings.set(key, reading)
+  return reading
 }
 
 /** "25/03/2025" can only be day first. */
