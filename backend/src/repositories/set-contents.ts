@@ -61,25 +61,29 @@ export function listPartLines(db: Database, ownerIds: readonly string[]): Promis
 /** Looks down from the owners named, or up from what is held. */
 export type HoldingSide = 'ownerId' | 'heldId'
 
-const HOLDING_TABLES = {
-  minifigs: { table: 'inventory_minifigs', heldColumn: 'fig_id' },
-  sets: { table: 'inventory_sets', heldColumn: 'set_number' },
-} as const
+const LINES_HOLDING = {
+  minifigs: (db: Database) =>
+    db.selectFrom('inventory_minifigs').select(['inventory_id', 'fig_id as heldId', 'quantity']),
+  sets: (db: Database) =>
+    db.selectFrom('inventory_sets').select(['inventory_id', 'set_number as heldId', 'quantity']),
+}
 
 export function listHoldings(
   db: Database,
-  kind: keyof typeof HOLDING_TABLES,
+  kind: keyof typeof LINES_HOLDING,
   side: HoldingSide,
   ids: readonly string[],
 ): Promise<Holding[]> {
-  const { table, heldColumn } = HOLDING_TABLES[kind]
-  const heldId = sql.ref<string>(heldColumn)
   return acrossBatches(ids, (batch) =>
     db
       .selectFrom('inventories')
-      .innerJoin(`${table} as line`, 'line.inventory_id', 'inventories.inventory_id')
-      .select(['owner_id as ownerId', heldId.as('heldId'), 'quantity'])
-      .where(side === 'ownerId' ? 'owner_id' : heldId, 'in', batch)
+      .innerJoin(
+        LINES_HOLDING[kind](db).as('line'),
+        'line.inventory_id',
+        'inventories.inventory_id',
+      )
+      .select(['owner_id as ownerId', 'heldId', 'quantity'])
+      .where(side === 'ownerId' ? 'owner_id' : 'heldId', 'in', batch)
       .where(isFirstVersion)
       .execute(),
   )

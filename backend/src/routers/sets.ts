@@ -1,7 +1,7 @@
-import { type SetDetail, setsApi, type User } from '@set-tracker/domain'
+import { type OpenedSetDetail, type SetDetail, setsApi, type User } from '@set-tracker/domain'
 import { listAcceptedPrices } from '../repositories/sets'
 import { refreshRequests } from '../services/refresh-requests'
-import { readReviewPage, requireSet, type StoredDetail } from '../services/set-detail'
+import { readReviewPage, requireSet } from '../services/set-detail'
 import { setLookUp } from '../services/set-look-up'
 import { listSetParts } from '../services/set-parts'
 import { route, type Router } from './route'
@@ -11,7 +11,7 @@ export const setsRouter: Router = (api, context) => {
   const lookUp = setLookUp(db)
   const requestRefresh = refreshRequests(context)
 
-  async function open(user: User, set: StoredDetail): Promise<SetDetail> {
+  async function open(user: User, set: SetDetail): Promise<OpenedSetDetail> {
     return { refreshPending: await requestRefresh(user, set), ...set }
   }
 

@@ -19,9 +19,6 @@ import { countPackedContents, readSetContents } from './set-contents'
 
 const REVIEWS_PER_PAGE = 5
 
-/** The part of a set's detail that is the same for everyone who uses one currency. */
-export type StoredDetail = Omit<SetDetail, 'refreshPending'>
-
 export interface DetailRequest {
   setNumber: string
   currency: string
@@ -59,7 +56,7 @@ async function toDetail(
   db: Database,
   { row, summary, barcodes, ratings }: SetRecords,
   currency: string,
-): Promise<StoredDetail> {
+): Promise<SetDetail> {
   const { setNumber } = summary
   const retail = retailPrice(summary, currency)
   const reviews = ratings && (await readReviewPage(db, setNumber))
@@ -93,7 +90,7 @@ async function countMinifigs(db: Database, setNumber: string): Promise<number | 
 export async function readSetDetails(
   db: Database,
   requests: readonly DetailRequest[],
-): Promise<(StoredDetail | null)[]> {
+): Promise<(SetDetail | null)[]> {
   const setNumbers = requests.map(({ setNumber }) => setNumber)
   const [rows, summaries, barcodeRows, ratings] = await Promise.all([
     listSetRows(db, setNumbers),

@@ -1,10 +1,10 @@
-import { MINUTE_MS, readBarcode } from '@set-tracker/domain'
+import { MINUTE_MS, readBarcode, type SetDetail } from '@set-tracker/domain'
 import { LRUCache } from 'lru-cache'
 import { invalidRequest, notFound } from '../core/errors'
 import type { Database } from '../db/database'
 import { readCatalogueRevision } from '../repositories/revisions'
 import { listBarcodeHolders } from '../repositories/sets'
-import { type DetailRequest, readSetDetails, type StoredDetail, unknownSet } from './set-detail'
+import { type DetailRequest, readSetDetails, unknownSet } from './set-detail'
 import { sharingReads } from './shared-reads'
 
 const CACHE_BYTES = 32_000_000
@@ -13,8 +13,8 @@ const BYTES_WITHOUT_REVIEWS = 1500
 
 /** `currency` is the user's setting, which picks the retail price and the part-out value. */
 export interface SetLookUp {
-  byNumber: (setNumber: string, currency: string) => Promise<StoredDetail>
-  byBarcode: (code: string, currency: string) => Promise<StoredDetail[]>
+  byNumber: (setNumber: string, currency: string) => Promise<SetDetail>
+  byBarcode: (code: string, currency: string) => Promise<SetDetail[]>
 }
 
 function ean13Of(code: string): string {
@@ -28,7 +28,7 @@ function ean13Of(code: string): string {
   return reading.ean13
 }
 
-function bytesOf({ reviews }: StoredDetail): number {
+function bytesOf({ reviews }: SetDetail): number {
   return reviews.reduce((sum, { text }) => sum + 2 * text.length, BYTES_WITHOUT_REVIEWS)
 }
 
@@ -43,7 +43,7 @@ export function setLookUp(db: Database): SetLookUp {
   })
   const readHolders = sharingReads((codes: readonly string[]) => listBarcodeHolders(db, codes))
   const readDetail = sharingReads((wanted: readonly DetailRequest[]) => readSetDetails(db, wanted))
-  const answers = new LRUCache<string, { revision: number; sets: StoredDetail[] }>({
+  const answers = new LRUCache<string, { revision: number; sets: SetDetail[] }>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ sets }) => sets.reduce((sum, set) => sum + bytesOf(set), BYTES_OF_A_KEY),
     // A review or an inventory that is edited by hand moves no revision.
@@ -54,7 +54,7 @@ export function setLookUp(db: Database): SetLookUp {
     question: string,
     currency: string,
     findSetNumbers: () => string[] | Promise<string[]>,
-  ): Promise<StoredDetail[]> {
+  ): Promise<SetDetail[]> {
     const key = currency + question
     const revision = await readRevision(key)
     const kept = answers.get(key)

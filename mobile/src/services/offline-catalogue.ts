@@ -2,6 +2,7 @@ import {
   DAY_MS,
   type IndexedSet,
   MINUTE_MS,
+  NameIndex,
   offlineIndexApi,
   type SetSummary,
 } from '@set-tracker/domain'
@@ -58,25 +59,16 @@ export function findCachedSetsByBarcode(ean13: string): SetSummary[] {
   )
 }
 
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f#'’]/g, '')
-    .toLowerCase()
-    .trim()
-}
+/** Kept between searches, since indexing is most of the work and few sets ever change. */
+const nameIndex = new NameIndex()
 
-/** Sets whose number, name or theme hold every word: exact numbers first, then the newest. */
+/** Ranked as the server ranks them. */
 export function searchCachedSets(q: string): SetSummary[] {
-  const search = fold(q)
-  const words = search.split(/\s+/)
-  const isExact = (set: SetSummary): number =>
-    Number(`${fold(set.setNumber)}-`.startsWith(`${search}-`))
-  return [...cachedSets().values()]
-    .filter((set) => {
-      const text = fold(`${set.setNumber} ${set.name} ${set.theme ?? ''}`)
-      return words.every((word) => text.includes(word))
-    })
-    .sort((left, right) => isExact(right) - isExact(left) || (right.year ?? 0) - (left.year ?? 0))
-    .slice(0, MAX_SEARCH_RESULTS)
+  const sets = cachedSets()
+  for (const { setNumber, name, theme, year, pieces } of sets.values()) {
+    nameIndex.put({ id: setNumber, name, theme, year, pieces })
+  }
+  const page = { offset: 0, limit: MAX_SEARCH_RESULTS }
+  const { entries } = nameIndex.search(q, { ...page, filter: ({ id }) => sets.has(id) })
+  return entries.flatMap(({ id }) => sets.get(id) ?? [])
 }
