@@ -129,6 +129,19 @@ describe('merging', () => {
     ])
   })
 
+  it.each([
+    ['10,300', '5,702,017,153,186'],
+    ['10.300', '5 702 017 153 186'],
+    ['10300.0', '5702017153186.0'],
+  ])('reads codes that a spreadsheet shows as %s, and skips its totals', async (number, ean) => {
+    const { run, rows } = await testImporter()
+    const { files } = await run({
+      'b.csv': `Number;Variant;SetName;Pieces;EAN\n${number};1;Time Machine;NaN;${ean}\nTotal;;;5;`,
+    })
+    expect(files[0].skipped).toEqual([{ line: 3, reason: expect.stringContaining('totals') }])
+    expect(await rows('set_barcodes')).toEqual([{ set_number: '10300-1', ean13: '5702017153186' }])
+  })
+
   it('replaces a parts list, without its spares', async () => {
     const { run, rows } = await testImporter()
     const header = 'inventory_id,part_num,color_id,quantity,is_spare\n'

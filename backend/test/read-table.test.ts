@@ -2,6 +2,7 @@ import { Readable } from 'node:stream'
 import { gzipSync } from 'node:zlib'
 import { stringify } from 'csv-stringify/sync'
 import fc from 'fast-check'
+import iconv from 'iconv-lite'
 import { expect, it } from 'vitest'
 import { inBatches } from '../src/db/batches'
 import { readTable } from '../src/imports/table/read-table'
@@ -41,6 +42,11 @@ it.each([
     ['Café à côté', 123450, '2025-03-07'],
     ['B', 123400, '2025-03-25'],
   ])
+})
+
+it.each(['utf8', 'win1252'])('reads %s whose first accent comes late', async (encoding) => {
+  const text = `setName,price${'\nThe house of the children,1'.repeat(20_000)}\nLuke’s café,1`
+  expect((await read(iconv.encode(text, encoding))).at(-1).text('setName')).toBe('Luke’s café')
 })
 
 it('does not guess at a value that nothing in the file settles', async () => {

@@ -5,14 +5,24 @@ import type { Row } from '../table/row'
 import type { FileScope } from './layout'
 
 const MAX_ID_LENGTH = 64
+const FORMATTED_NUMBER = /^(\d{1,3}(?:[,.'’\s]\d{3})+|\d+(?=[.,]))(?:[.,]0{1,2})?$/
+const TOTAL = /^(sub|grand )?totals?:?$/i
 const WEB_ADDRESS = /^https?:\/\/[\w-]+(\.[\w-]+)*(:\d{1,5})?\//i
 
 export const UNDATED_PRICES =
   'The prices have no date. Pass --as-of YYYY-MM-DD, or put the date in the name of the file.'
 
+/** A spreadsheet takes a code for a number, and may show it as 10,300 or 10300.0. */
+function withoutNumberFormat(code: string): string {
+  return FORMATTED_NUMBER.exec(code)?.[1]?.replace(/\D/g, '') ?? code
+}
+
 export function readId(row: Row, column: Column): string {
-  const id = row.singleLine(column)?.replace(/^#\s*/, '') || row.missing(column)
-  if (!/[a-z\d]/i.test(id)) throw row.wrong(column, 'has no letter or digit')
+  const id = withoutNumberFormat(
+    row.singleLine(column)?.replace(/^#\s*/, '') || row.missing(column),
+  )
+  if (!/[\p{L}\d]/u.test(id)) throw row.wrong(column, 'has no letter or digit')
+  if (TOTAL.test(id)) throw row.wrong(column, 'starts a row of totals')
   if (id.length > MAX_ID_LENGTH) throw row.wrong(column, 'is too long')
   return id
 }
@@ -58,11 +68,10 @@ export function readImageUrl(row: Row, column: Column): string | null {
 
 /** A bad code is reported and left out, and the rest of its row is kept. */
 export function readBarcodes(row: Row, column: Column, file: FileScope): string[] {
-  const codes = row.text(column)?.split(/[\s;|]+|,(?=\s|\d{11})/) ?? []
+  const codes = withoutNumberFormat(row.text(column) ?? '').split(/[\s;|]+|,(?=\s|\d{11})/)
   return codes.filter(Boolean).flatMap((code) => {
-    // Spreadsheets drop a leading 0, and may add a decimal.
-    const digits = code.replace(/\.0+$/, '')
-    const reading = readBarcode(/^\d{10,11}$/.test(digits) ? digits.padStart(12, '0') : digits)
+    // Spreadsheets drop a leading 0.
+    const reading = readBarcode(/^\d{10,11}$/.test(code) ? code.padStart(12, '0') : code)
     if (reading.kind === 'valid') return [reading.ean13]
     const fault = /\dE\+\d/i.test(code)
       ? 'was rounded by a spreadsheet: format the column as text'

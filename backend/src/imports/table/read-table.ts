@@ -9,7 +9,7 @@ import { type Bytes, openText, type TextSource } from './text-stream'
 
 const DELIMITERS = [',', ';', '\t', '|']
 const HEADER_WITHIN_LINES = 20
-const MAX_UNZIPPED_BYTES = 2 ** 30
+const MAX_UNZIPPED_BYTES = 512 * 2 ** 20
 const LINE = /[^\r\n]*(?:\r\n|\n|\r|$)/y
 
 export interface TableLayout {
@@ -137,7 +137,9 @@ export async function readTable<Layout extends TableLayout>(
     const text = await openText(bytes, maxBytes)
     const heading = findHeading(text.head, layouts)
     if (!heading)
-      throw new TableError('No header line with the columns of a known layout was found.')
+      throw new TableError(
+        'No header line with the columns of a known layout was found. See docs/importing.md.',
+      )
     const { layout, header } = heading
     const { rowCount, ...conventions } = await survey(text, heading, (rows) =>
       inspect?.(rows, layout),

@@ -8,7 +8,7 @@ import { RowError } from './errors'
 import { type Column, columnLabel, type Header } from './header'
 import { type DateOrder, readSpelledDate } from './spelled-date'
 
-const UNKNOWN = new Set(['', '""', '{?}', '-', 'n/a', '#n/a', 'null'])
+const UNKNOWN = new Set(['', '""', '{?}', '-', 'n/a', '#n/a', 'null', 'nan'])
 const LONGEST_UNKNOWN = 4
 const DIGITS = /^\d{1,9}$/
 const WHOLE_NUMBER = /^(-?\d{1,9}|\d{1,3}(?:[,.'’\s]\d{3}){1,2})(?:[.,]0{1,2})?$/
