@@ -59,6 +59,11 @@ it.each([
     'Row,Thing,Pieces,What I paid,Status\n1,10300,1872,150,Opened\n2,75192,7541,600,Sold',
     ['1 10300-1 built 150 USD', skip(3, 'not owned')],
   ],
+  [
+    'counts under "Owned", and conditions under any name',
+    'Set,Owned,Box\n10300,1,MISB\n75192,3,Open box\n１０３００,1,Ｕｓｅｄ',
+    ['1 10300-1 sealed', '3 75192-1 built', '1 10300-1 used'],
+  ],
   ['a bare list', '10300\n\n75192-1\n', ['1 10300-1 built', '1 75192-1 built']],
   [
     'a list on one line',
@@ -141,9 +146,12 @@ it('reads the columns that it is told to', async () => {
   expect(await read(file, { columns: 'price:3,date:0' })).toEqual(['1 10300-1 built 2 USD'])
 })
 
-it('says which columns of a file with no header were left unread', async () => {
-  const { warnings } = await (await spreadsheetApp()).preview('10300,2,150')
-  expect(warnings).toEqual([{ line: 1, reason: expect.stringContaining('not read: 2, 3') }])
+it('says what was left unread in a file with no header', async () => {
+  const { warnings } = await (await spreadsheetApp()).preview('1O3OO,1,5\n10300,2,150')
+  expect(warnings).toEqual([
+    { line: 2, reason: expect.stringContaining('lines above') },
+    { line: 2, reason: expect.stringContaining('not read: 2, 3') },
+  ])
 })
 
 it("skips each bad line by the file's own number, and keeps the rest", async () => {

@@ -40,7 +40,11 @@ const NAMES: Record<ImportField, Names> = {
       exactly('(set|total)?(qty|quantity)|qnty|quant|copies|anzahl|menge|aantal|quantite|qte'),
       exactly('cantidad|quantita|antal|howmany|(number|no)of(sets|copies|boxes)'),
     ],
-    vague: [exactly('count|units|boxes|stock|instock|onhand|(qty|quantity)(bought|purchased)')],
+    vague: [
+      exactly(
+        'count|amount|units|boxes|own(ed)?|have|stock|instock|onhand|(qty|quantity)(bought|purchased)',
+      ),
+    ],
   },
   quantityNew: {
     sure: [exactly(`${COUNT}(owned)?(new|sealed)|(new|sealed)${COUNT}`)],

@@ -8,10 +8,13 @@ import type { Row } from '../table/row'
 import { unguardText } from './text-cells'
 
 const UNKNOWN = /^(\?+|[–—]|unknown|na|none|tb[cd]|nan)$/i
+// As East Asian keyboards type letters and digits.
+const FULL_WIDTH = /[！-～]/g
 
 /** A cell's text, or null where it only says that the writer does not know. */
 export function knownText(text: string | null): string | null {
-  return text === null || UNKNOWN.test(text) ? null : text
+  if (text === null || UNKNOWN.test(text)) return null
+  return text.replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
 }
 
 /** A row, read by field. Its `row` has the fields' labels for a header. */
@@ -42,7 +45,7 @@ export class Line {
   /** Notes are taken as they stand: "-" and "n/a" are text here. */
   notes(): string {
     const cell = this.row.cells[this.row.header.position(LABELS.notes)] ?? ''
-    const notes = [unguardText(cell), ...this.remarks].filter(Boolean).join('\n')
+    const notes = [unguardText(cell.trimStart()), ...this.remarks].filter(Boolean).join('\n')
     if (notes.length <= MAX_NOTES_LENGTH) return notes
     throw new RowError(`Notes can have at most ${MAX_NOTES_LENGTH} characters.`)
   }

@@ -51,7 +51,7 @@ const FITS: Partial<Record<ImportField, (column: SheetColumn) => boolean>> = {
   variant: mostly(isSmallNumber),
   name: mostly((cell) => /\p{L}{3}/u.test(cell)),
   year: mostly(isYear),
-  quantity: mostly(isSmallNumber),
+  quantity: mostly((cell) => /^\d$/.test(cell)),
   owned: (column) =>
     column.sample.some(saysNotOwned) ||
     (!/status/i.test(column.name) && mostly((cell) => readYesOrNo(cell) !== null)(column)),
@@ -59,6 +59,11 @@ const FITS: Partial<Record<ImportField, (column: SheetColumn) => boolean>> = {
   price: mostly(looksLikePrice),
   totalPrice: mostly(looksLikePrice),
   date: mostly(looksLikeDate),
+}
+
+/** Single letters are left out, as "N" is more often no than new. */
+function holdsConditions(column: SheetColumn): boolean {
+  return share(column, (cell) => /^\D{3,14}$/.test(cell) && readCondition(cell, '') !== null) > 0.8
 }
 
 /** Row numbers are set numbers too, by chance: 1-1, 2-1 and 3-1 all exist. */
@@ -105,9 +110,10 @@ function findByCells(field: ImportField, free: SheetColumn[]): SheetColumn | und
     return free.length === 1 ? free.find(({ sample }) => sample.every(isSmallNumber)) : undefined
   }
   if (field === 'date') return free.find(mostly((cell) => /\D/.test(cell) && looksLikeDate(cell)))
-  const isCondition = mostly((cell) => cell.length < 15 && readCondition(cell, '') !== null)
-  if (field === 'condition') return free.find(isCondition)
-  return field === 'name' ? free.find((each) => FITS.name?.(each) && !isCondition(each)) : undefined
+  if (field === 'condition') return free.find(holdsConditions)
+  return field === 'name'
+    ? free.find((each) => FITS.name?.(each) && !holdsConditions(each))
+    : undefined
 }
 
 function findByName(field: ImportField, free: SheetColumn[]): SheetColumn | undefined {
@@ -127,12 +133,15 @@ function chooseFields(
   chosen: ColumnNumbers,
 ): ColumnNumbers {
   const fields = { ...chosen }
+  const free = (): SheetColumn[] =>
+    columns.filter(({ number }) => !Object.values(fields).includes(number))
   for (const field of FIELD_ORDER.filter((each) => chosen[each] === undefined)) {
-    const free = columns.filter(({ number }) => !Object.values(fields).includes(number))
     const find = hasHeader ? findByName : findByCells
-    const column = field === 'setNumber' ? findSetNumbers(free, sets) : find(field, free)
+    const column = field === 'setNumber' ? findSetNumbers(free(), sets) : find(field, free())
     if (column) fields[field] = column.number
   }
+  const unnamedConditions = free().find(holdsConditions)
+  if (unnamedConditions) fields.condition ??= unnamedConditions.number
   // Beside "Total paid", a plain "Price" is the shop's.
   const priceName = columns[(fields.price ?? 0) - 1]?.name ?? ''
   const totalName = columns[(fields.totalPrice ?? 0) - 1]?.name ?? ''

@@ -85,13 +85,22 @@ function readItems(line: Line, reader: Reader): ImportedItem[] {
   }))
 }
 
-function warnOfUnreadColumns({ columns, fields, lines }: MappedSheet): LineReport[] {
+/** What a file with no header may hold, and was not read. */
+function warnOfUnread(
+  { columns, fields, lines }: MappedSheet,
+  options: ImportOptions,
+): LineReport[] {
+  const line = lines[0]?.row.line ?? 1
   const read = Object.values(fields)
   const unread = columns.filter(({ number, sample }) => sample[0] && !read.includes(number))
-  if (unread.length === 0) return []
   const numbers = unread.map(({ number }) => number).join(', ')
-  const reason = `There is no header, so these columns were not read: ${numbers}. Choose what they hold (columns).`
-  return [{ line: lines[0]?.row.line ?? 1, reason }]
+  const reasons = [
+    line > 1 && 'The first set number is on this line, so the lines above it were not read.',
+    unread.length > 0 &&
+      !options.columns &&
+      `No header was found, so these columns were not read: ${numbers}. Choose what they hold (columns).`,
+  ]
+  return reasons.flatMap((reason) => (reason ? [{ line, reason }] : []))
 }
 
 /** Turns a sheet's rows into items. A line that cannot be read is skipped, with its reason. */
@@ -108,7 +117,7 @@ export async function readCollectionFile(
 
   const lines: ImportedItem[][] = []
   const skipped: SkippedLine[] = []
-  const warnings = file.hasHeader || options.columns ? [] : warnOfUnreadColumns(sheet)
+  const warnings = file.hasHeader ? [] : warnOfUnread(sheet, options)
   await inTurns(sheet.lines, (each) => {
     const { line } = each.row
     try {

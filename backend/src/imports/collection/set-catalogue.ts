@@ -27,7 +27,7 @@ export function readSetCell(cell: string): SetCell {
 }
 
 export function looksLikeSetNumber(cell: string): boolean {
-  return /^\d{3,7}(-\d+)?$/.test(readSetCell(cell).number)
+  return /^(\d{3,7}|[a-z]*\d+[a-z]*-\d\d?)$/.test(readSetCell(cell).number)
 }
 
 function likeness(left: ReadonlySet<string>, name: string): number {

@@ -45,21 +45,25 @@ function PreviewProblem({ error, onRetry }: { error: Error; onRetry: () => void 
 function SaveBar({
   draft,
   save,
-  reply: { added, preview },
+  reply: { added, skipped, preview },
   isUpdating,
 }: Props & { reply: PreviewReply; isUpdating: boolean }): ReactNode {
   const isWaiting = hasOpenQuestion(preview, draft.corrections)
+  const unchosen = skipped.filter(({ variantsOf }) => variantsOf).length
+  const caution = isWaiting
+    ? 'Answer the marked questions to save.'
+    : unchosen > 0 && `Choose a set for ${formatCount(unchosen, 'line')}, or save without.`
   const failure = save.variables?.id === draft.id ? save.error : null
   return (
     <>
       <ErrorText>{failure?.message}</ErrorText>
-      {isWaiting && (
+      {caution && (
         <Text variant="detail" color="caution" centered>
-          Answer the marked questions to save.
+          {caution}
         </Text>
       )}
       <Button
-        label={added > 0 ? `Save ${formatCount(added, 'item')}` : 'Nothing to save'}
+        label={added > 0 ? `Save ${formatCount(added, 'item')}` : 'Save'}
         busy={save.isPending || isUpdating}
         disabled={isWaiting || added === 0}
         onPress={() => save.mutate(draft)}

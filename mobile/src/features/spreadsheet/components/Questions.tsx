@@ -1,5 +1,6 @@
 import { formatCount, type ImportPreview, itemConditionSchema } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Badge, Card, type ChoiceProps, Chips, Column, Row, Text } from '@/components/ui'
 import { CONDITION_LABELS } from '@/features/owned-item'
 import { space } from '@/theme'
@@ -67,7 +68,7 @@ export function Questions({ preview, corrections }: Props): ReactNode {
   const { dateOrder, decimalMark, linesWithoutCondition } = preview
   if (!hasDuplicates(preview) && !dateOrder && !decimalMark && !linesWithoutCondition) return null
   return (
-    <Card style={{ gap: space.md }}>
+    <Card style={styles.card}>
       {hasDuplicates(preview) && (
         <Question
           label="Duplicates"
@@ -107,3 +108,5 @@ export function Questions({ preview, corrections }: Props): ReactNode {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ card: { gap: space.md } })

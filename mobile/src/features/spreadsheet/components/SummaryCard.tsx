@@ -1,5 +1,6 @@
 import { formatCount, formatMoney, type ImportPreview, toMoney } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Card, Column, Row, Text } from '@/components/ui'
 
 type Totals = ImportPreview['totals']
@@ -48,10 +49,12 @@ export function SummaryCard({ name, preview: { items, totals }, skippedCount }: 
           )}
         </Text>
       </Column>
-      <Row gap="lg" wrap style={{ alignItems: 'flex-start' }}>
+      <Row gap="lg" wrap style={styles.sums}>
         <Sum label="Value" of="value" totals={totals} />
         <Sum label="Cost" of="cost" totals={totals} />
       </Row>
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ sums: { alignItems: 'flex-start' } })
