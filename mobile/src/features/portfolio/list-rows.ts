@@ -4,14 +4,23 @@ import type { CollectionItem } from '@/hooks/useOwnedItems'
 export type PortfolioItem = ValuedItem<CollectionItem>
 
 export type PortfolioRow =
-  | { kind: 'group'; key: string; group: ItemGroup<CollectionItem> }
-  | { kind: 'item'; key: string; valued: PortfolioItem }
+  { kind: 'group'; group: ItemGroup<CollectionItem> } | { kind: 'item'; valued: PortfolioItem }
 
 const fold = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+
+/** Folding thousands of names would hold up every keystroke, so each is folded once. */
+const searchTexts = new WeakMap<CollectionItem, string>()
+
+function searchTextOf(item: CollectionItem): string {
+  const { set, notes } = item
+  const text = searchTexts.get(item) ?? fold([set.name, set.setNumber, set.theme, notes].join(' '))
+  searchTexts.set(item, text)
+  return text
+}
 
 /** The items with this caveat, if one is chosen, that hold every word of the search. */
 export function filterItems(
@@ -22,16 +31,13 @@ export function filterItems(
   const words = fold(search).split(/\s+/).filter(Boolean)
   return items.filter((valued) => {
     if (caveat && priceCaveat(valued) !== caveat) return false
-    if (words.length === 0) return true
-    const { set, notes } = valued.item
-    const text = fold([set.name, set.setNumber, set.theme, notes].join(' '))
-    return words.every((word) => text.includes(word))
+    return words.every((word) => searchTextOf(valued.item).includes(word))
   })
 }
 
 export function toRows(groups: readonly ItemGroup<CollectionItem>[]): PortfolioRow[] {
   return groups.flatMap((group): PortfolioRow[] => [
-    { kind: 'group', key: group.title, group },
-    ...group.items.map((valued) => ({ kind: 'item' as const, key: valued.item.id, valued })),
+    { kind: 'group', group },
+    ...group.items.map((valued) => ({ kind: 'item' as const, valued })),
   ])
 }

@@ -2,7 +2,7 @@ import { findPerformers, formatMoney, type ThemeShare, themeShares } from '@set-
 import { router } from 'expo-router'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
-import { type ReactNode, useMemo, useState } from 'react'
+import { memo, type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button, Card, Column, Row, Text, Touchable } from '@/components/ui'
 import { GainText } from '@/features/owned-item'
@@ -17,7 +17,7 @@ interface Props {
 const THEMES_AT_FIRST = 6
 
 /** Folded at first, so that the list of sets starts on the first screen. */
-export function Insights({ items, currency }: Props): ReactNode {
+export const Insights = memo(function Insights({ items, currency }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   if (items.filter(({ value }) => value).length < 2) return null
 
@@ -33,7 +33,7 @@ export function Insights({ items, currency }: Props): ReactNode {
       {isOpen && <Findings items={items} currency={currency} />}
     </Card>
   )
-}
+})
 
 function Findings({ items, currency }: Props): ReactNode {
   const [themesShown, setThemesShown] = useState(THEMES_AT_FIRST)

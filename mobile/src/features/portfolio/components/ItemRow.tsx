@@ -50,9 +50,11 @@ export const ItemRow = memo(function ItemRow({ valued, isMostlyStale }: Props): 
             <GainText of={valued} variant="figureSmall" />
           )}
         </Row>
-        <Row>
-          <SyncBadge item={item} />
-        </Row>
+        {(item.isWaiting || item.refusal !== null) && (
+          <Row>
+            <SyncBadge item={item} />
+          </Row>
+        )}
       </Column>
     </Touchable>
   )

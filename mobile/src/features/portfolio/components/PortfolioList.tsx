@@ -28,9 +28,12 @@ interface Props {
   onRefresh: () => Promise<unknown>
 }
 
+const kindOf = (row: PortfolioRow): string => row.kind
+
 export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
   const context = usePricingContext()
-  const { groupBy, sortBy } = usePortfolioChoices()
+  const groupBy = usePortfolioChoices((choices) => choices.groupBy)
+  const sortBy = usePortfolioChoices((choices) => choices.sortBy)
   const [search, setSearch] = useState('')
   const [chosenCaveat, setChosenCaveat] = useState<PriceCaveat | null>(null)
   // Only a pull shows the spinner; a refresh in the background must not move the list.
@@ -94,8 +97,8 @@ export function PortfolioList({ collection, onRefresh }: Props): ReactNode {
     <FlashList
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
+      // Rows have no keys, so regrouping refills them in place instead of moving them.
+      getItemType={kindOf}
       // Regrouping redraws every mounted row, so few are kept beyond the screen's edges.
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
