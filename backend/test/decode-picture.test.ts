@@ -1,6 +1,7 @@
 import { checkDigit } from '@set-tracker/domain'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+import { bestCodes } from '../src/decoder/best-codes'
 import { decodePicture } from '../src/decoder/decode-picture'
 import { provenCode } from '../src/decoder/weigh-readings'
 import { drawBarcode } from './support/draw-barcode'
@@ -47,6 +48,26 @@ describe('decodePicture', () => {
       expect((await decode(misprint, photo)).kind).not.toBe('read')
     },
   )
+})
+
+describe('bestCodes', () => {
+  it('gives two different valid codes, cheapest first, whichever way the scanline runs', () => {
+    const cost = fc.double({ min: 0, max: 1, noNaN: true })
+    const patternCosts = fc.array(cost, { minLength: 20, maxLength: 20 })
+    const table = fc.array(patternCosts, { minLength: 12, maxLength: 12 })
+    fc.assert(
+      fc.property(table, (costs) => {
+        const [best, second] = bestCodes(costs)
+        expect(best.choices).not.toEqual(second.choices)
+        for (const { ean13 } of [best, second])
+          expect(checkDigit(ean13.slice(0, 12))).toBe(Number(ean13[12]))
+        expect(best.cost).toBeLessThanOrEqual(second.cost)
+        const reversed = costs.toReversed().map((row) => [...row.slice(10), ...row.slice(0, 10)])
+        expect(bestCodes(reversed)[1].cost).toBeCloseTo(second.cost)
+      }),
+      { seed: 4, numRuns: 50 },
+    )
+  })
 })
 
 describe('provenCode', () => {

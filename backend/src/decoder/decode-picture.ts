@@ -1,8 +1,7 @@
 import type { GreyImage } from './grey-image'
 import { loadPicture } from './load-picture'
-import type { Reading } from './read-scanline'
 import { scanPicture } from './scan-picture'
-import { provenCode } from './weigh-readings'
+import { provenCode, type Reading } from './weigh-readings'
 import { askZxing } from './zxing'
 
 export interface DecodeJob {
@@ -18,27 +17,30 @@ const SMALL_SIDE = 1344
 /** Up to here, shrinking costs more than it saves. */
 const SHRINK_ABOVE = 2000
 const LARGE_SIDE = 4096
-const SCAN_BUDGET_MS = 750
-/** A large photo's small copy gets this share of the budget, leaving time for the full size. */
-const SMALL_COPY_SHARE = 0.4
+/** After this many scanlines of a large photo's small copy, the full size is the better bet. */
+const SMALL_COPY_SCANLINES = 21
+/** The search ends by itself. This only keeps a slow or busy server's answer within a second. */
+const TIME_LIMIT_MS = 800
+/** Loading and searching the full size cannot be interrupted, so it must begin this early. */
+const LARGE_COPY_MS = 350
 /** Read whatever the clock says, so that a busy server still answers an easy picture. */
 const ASSURED_SCANLINES = 7
 
 export async function decodePicture(
   { bytes, longestSide }: DecodeJob,
-  budgetMs = SCAN_BUDGET_MS,
+  timeLimitMs = TIME_LIMIT_MS,
 ): Promise<DecodeOutcome> {
-  const start = performance.now()
+  const deadline = performance.now() + timeLimitMs
   const readings: Reading[] = []
   let scanlines = 0
 
-  function scan(image: GreyImage, budgetShare = 1): string | null {
+  function scan(image: GreyImage, scanlineLimit = Infinity): string | null {
     for (const reading of scanPicture(image)) {
       if (reading) readings.push(reading)
       const ean13 = provenCode(readings)
       if (ean13) return ean13
-      if (++scanlines >= ASSURED_SCANLINES && performance.now() > start + budgetMs * budgetShare)
-        break
+      if (++scanlines >= scanlineLimit) break
+      if (scanlines >= ASSURED_SCANLINES && performance.now() > deadline) break
     }
     return null
   }
@@ -46,9 +48,8 @@ export async function decodePicture(
   const isLarge = longestSide > SHRINK_ABOVE
   const small = await loadPicture(bytes, isLarge ? SMALL_SIDE : SHRINK_ABOVE).catch(() => null)
   if (!small) return { kind: 'damaged' }
-  let ean13 = scan(small, isLarge ? SMALL_COPY_SHARE : 1)
-  // Loading again takes a good part of the budget.
-  if (!ean13 && isLarge && performance.now() < start + budgetMs * 0.75) {
+  let ean13 = scan(small, isLarge ? SMALL_COPY_SCANLINES : Infinity)
+  if (!ean13 && isLarge && performance.now() < deadline - LARGE_COPY_MS) {
     const large = await loadPicture(bytes, LARGE_SIDE).catch(() => null)
     ean13 = large && scan(large)
   }

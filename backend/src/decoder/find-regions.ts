@@ -75,7 +75,8 @@ function enclose({ cells, angle }: Patch, columns: number, cellSize: number): Re
   }
 }
 
-function regionsOfLevel(image: GreyImage, level: number): Region[] {
+/** Patches of strong, parallel edges in one of a pyramid's images. */
+export function findRegions(image: GreyImage, level: number): Region[] {
   const map = mapOrientations(image)
   const { strength } = map
   const seeds: number[] = []
@@ -98,9 +99,4 @@ function regionsOfLevel(image: GreyImage, level: number): Region[] {
   }
   found.sort((left, right) => right.weight - left.weight)
   return found.slice(0, REGIONS_PER_LEVEL).map(({ region }) => region)
-}
-
-/** Patches of strong, parallel edges, at every scale. */
-export function findRegions(pyramid: GreyImage[]): Region[] {
-  return pyramid.flatMap(regionsOfLevel)
 }

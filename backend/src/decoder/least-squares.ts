@@ -2,8 +2,16 @@
 const DAMPING = 1e-6
 
 export function dot(left: Float64Array, right: Float64Array): number {
+  // Four products at a time, since one running sum makes each addition wait for the last.
   let sum = 0
-  for (let index = 0; index < left.length; index++) sum += left[index]! * right[index]!
+  let index = 0
+  for (; index + 4 <= left.length; index += 4) {
+    sum +=
+      left[index]! * right[index]! +
+      left[index + 1]! * right[index + 1]! +
+      (left[index + 2]! * right[index + 2]! + left[index + 3]! * right[index + 3]!)
+  }
+  for (; index < left.length; index++) sum += left[index]! * right[index]!
   return sum
 }
 

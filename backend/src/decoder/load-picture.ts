@@ -6,7 +6,8 @@ sharp.cache(false)
 
 /** EXIF orientation is not applied: every later step reads turned and mirrored bars alike. */
 export async function loadPicture(bytes: Uint8Array, longestSide: number): Promise<GreyImage> {
-  const { data, info } = await sharp(bytes, { failOn: 'error' })
+  // Applying a colour profile is slow, and bars do not need it.
+  const { data, info } = await sharp(bytes, { failOn: 'error', ignoreIcc: true })
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
     .flatten({ background: 'white' })
     // Green stands in for brightness, and is several times faster to get.

@@ -67,12 +67,22 @@ function isSamePlace(first: Region, second: Region): boolean {
   )
 }
 
-/** The places that may hold a barcode, likeliest first. */
-export function rankRegions(pyramid: GreyImage[]): Region[] {
-  return findRegions(pyramid)
+export interface Candidate {
+  region: Region
+  likeness: number
+}
+
+/** The places in one of a pyramid's images that may hold a barcode. */
+export function findCandidates(pyramid: GreyImage[], level: number): Candidate[] {
+  return findRegions(pyramid[level]!, level)
     .map((region) => ({ region, likeness: likenessToBarcode(pyramid, region) }))
     .filter(({ likeness }) => likeness > 0)
-    .sort((left, right) => right.likeness - left.likeness)
+}
+
+/** Each place once, likeliest first. */
+export function rankRegions(candidates: Candidate[]): Region[] {
+  return candidates
+    .toSorted((left, right) => right.likeness - left.likeness)
     .map(({ region }) => region)
     .filter((region, rank, all) => !all.slice(0, rank).some((other) => isSamePlace(other, region)))
 }

@@ -9,21 +9,7 @@ import {
   type SymbolModel,
 } from './symbol-model'
 import { DIGIT_MODULES, joinPatterns, SYMBOL_MODULES } from './symbology'
-
-/** The valid code that fits a scanline best, and how far it can be trusted. */
-export interface Reading {
-  ean13: string
-  /** How much worse the next valid code fits, in units of one digit's leftover error. */
-  margin: number
-  /** How much better the digits would fit if they need not form a valid code, in the same units. */
-  strain: number
-  /** The mean squared error, as a share of the bars' variance. */
-  misfit: number
-  /** The same for the worst stretch, which shows a covered digit or a missing guard. */
-  worstMisfit: number
-  /** The fitted blur, in modules. */
-  blur: number
-}
+import { isDecisive, type Reading } from './weigh-readings'
 
 const MIN_CORRELATION = 0.68
 const FITTING_ROUNDS = 4
@@ -38,10 +24,8 @@ interface Start {
 }
 
 // Sharp bars can follow a crumpled surface. Blurred ones need a stiff warp to hold them in place.
-const STARTS: Start[] = [
-  { blur: 0.5, firstCurves: 6, curves: 7 },
-  { blur: 0.85, firstCurves: 3, curves: 4 },
-]
+const SHARP: Start = { blur: 0.5, firstCurves: 6, curves: 7 }
+const BLURRED: Start = { blur: 0.85, firstCurves: 3, curves: 4 }
 const OUT_OF_FOCUS: Start = { blur: 1, firstCurves: 2, curves: 3 }
 /** Blur washes out the guards, so the ends may have been found this many modules off. */
 const END_SHIFTS = [-1.3, 0, 1.3]
@@ -127,7 +111,9 @@ function closest<T extends { misfit: number }>(candidates: T[]): T {
 export function readScanline(line: Float64Array): Reading | null {
   const { boundaries, correlation } = findFields(line)
   if (correlation < MIN_CORRELATION) return null
-  const reading = closest(STARTS.map((start) => readFit(line, fitFreely(line, boundaries, start))))
+  const asSharp = readFit(line, fitFreely(line, boundaries, SHARP))
+  if (isDecisive(asSharp)) return asSharp
+  const reading = closest([asSharp, readFit(line, fitFreely(line, boundaries, BLURRED))])
   const { strain, blur, misfit } = reading
   if (strain < RETRY.minStrain || blur < RETRY.minBlur || misfit > RETRY.maxMisfit) return reading
   return closest([reading, readOutOfFocus(line, boundaries)])

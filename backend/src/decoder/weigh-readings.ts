@@ -1,4 +1,17 @@
-import type { Reading } from './read-scanline'
+/** The valid code that fits a scanline best, and how far it can be trusted. */
+export interface Reading {
+  ean13: string
+  /** How much worse the next valid code fits, in units of one digit's leftover error. */
+  margin: number
+  /** How much better the digits would fit if they need not form a valid code, in the same units. */
+  strain: number
+  /** The mean squared error, as a share of the bars' variance. */
+  misfit: number
+  /** The same for the worst stretch, which shows a covered digit or a missing guard. */
+  worstMisfit: number
+  /** The fitted blur, in modules. */
+  blur: number
+}
 
 const MIN_MARGIN = 1
 const MAX_STRAIN = 1
@@ -25,7 +38,7 @@ export function isCredible({ margin, strain, misfit, worstMisfit, blur }: Readin
   )
 }
 
-function isDecisive({ margin, misfit, strain }: Reading): boolean {
+export function isDecisive({ margin, misfit, strain }: Reading): boolean {
   return margin >= DECISIVE.margin && misfit <= DECISIVE.misfit && strain <= DECISIVE.strain
 }
 
