@@ -1,3 +1,5 @@
+import { once } from 'node:events'
+import { request } from 'node:http'
 import sharp from 'sharp'
 import { describe, expect, it } from 'vitest'
 import { modulesOf } from '../src/decoder/symbology'
@@ -33,13 +35,14 @@ describe('POST /decode', () => {
     })
   })
 
-  it('reads turned, mirrored, grey, transparent and large pictures', async () => {
+  it('reads turned, mirrored, grey, inverted, transparent and large pictures', async () => {
     const user = await signedIn()
     const photo = await drawBarcode(CODE)
     const variants = [
       sharp(photo).rotate(270).withMetadata({ orientation: 6 }).jpeg(),
       sharp(photo).flop().withMetadata({ orientation: 2 }).jpeg(),
       sharp(photo).toColourspace('b-w').png(),
+      sharp(photo).negate().jpeg(),
       sharp(photo).unflatten().webp(),
       sharp(photo).extend({ left: 2752, top: 2304, background: 'grey' }).jpeg(),
     ]
@@ -93,6 +96,30 @@ describe('POST /decode', () => {
     expect(replies.find(({ status }) => status === 503).headers['retry-after']).toBe('2')
     expect((await upload(user, photo)).status).toBe(200)
   })
+
+  it('counts uploads that are still arriving, and drops those that stall', async () => {
+    const { app, signIn } = await testApp()
+    const user = await signIn()
+    const url = await app.listen({ host: '127.0.0.1', port: 0 })
+    const headers = {
+      authorization: `Bearer ${user.token}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+      'content-length': 100_000,
+    }
+    const statuses = Array.from({ length: MAX_PICTURES_IN_FLIGHT + 1 }, async () => {
+      const stalled = request(`${url}/api/decode`, { method: 'POST', headers })
+      stalled.write(
+        '--edge\r\ncontent-disposition: form-data; name="image"; filename="a"\r\n\r\nab',
+      )
+      const [reply] = await once(stalled, 'response')
+      stalled.destroy()
+      return reply.statusCode
+    })
+    expect(await Promise.race(statuses)).toBe(503)
+    const dropped = (await Promise.all(statuses)).filter((status) => status === 408)
+    expect(dropped).toHaveLength(MAX_PICTURES_IN_FLIGHT)
+    expect((await upload(user, await drawBarcode(CODE))).status).toBe(200)
+  }, 30_000)
 
   it('needs a signed-in user', async () => {
     const { anonymous } = await testApp()

@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart'
 import { decodeApi } from '@set-tracker/domain'
-import type { FastifyRequest } from 'fastify'
-import { invalidRequest } from '../core/errors'
+import type { FastifyReply, FastifyRequest } from 'fastify'
+import { invalidRequest, RequestError } from '../core/errors'
 import {
   BarcodeDecoder,
   MAX_PICTURE_BYTES,
@@ -10,8 +10,11 @@ import {
 } from '../services/decoding'
 import { route, type Router } from './route'
 
-async function receivePicture(request: FastifyRequest): Promise<Buffer> {
-  if (!request.isMultipart()) throw notAPicture()
+/** An upload holds a place in the decoder's queue, so it must keep coming, and end in time. */
+const STALL_MS = 5000
+const MAX_UPLOAD_MS = 60_000
+
+async function readPicture(request: FastifyRequest): Promise<Buffer> {
   const refuse = (error: unknown): never => {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
       throw pictureTooLarge()
@@ -22,6 +25,24 @@ async function receivePicture(request: FastifyRequest): Promise<Buffer> {
   return file.toBuffer().catch(refuse)
 }
 
+function receivePicture(request: FastifyRequest, reply: FastifyReply): Promise<Buffer> {
+  const deadline = Date.now() + MAX_UPLOAD_MS
+  let received = request.socket.bytesRead
+  return new Promise((resolve, reject) => {
+    const watch = setInterval(() => {
+      const isComing = request.socket.bytesRead > received
+      received = request.socket.bytesRead
+      if (isComing && Date.now() < deadline) return
+      clearInterval(watch)
+      reply.header('connection', 'close')
+      reject(new RequestError(408, 'upload_too_slow', 'The upload was too slow. Try again.'))
+    }, STALL_MS)
+    void readPicture(request)
+      .then(resolve, reject)
+      .finally(() => clearInterval(watch))
+  })
+}
+
 export const decodeRouter: Router = async (api) => {
   await api.register(multipart, {
     limits: { fileSize: MAX_PICTURE_BYTES, files: 1, fields: 5, fieldSize: 1024 },
@@ -29,7 +50,11 @@ export const decodeRouter: Router = async (api) => {
   const decoder = new BarcodeDecoder()
   api.addHook('onClose', () => decoder.close())
 
-  route(api, decodeApi.decodeBarcode, async ({ request }) =>
-    decoder.decode(await receivePicture(request)),
-  )
+  route(api, decodeApi.decodeBarcode, ({ request, reply }) => {
+    if (!request.isMultipart()) throw notAPicture()
+    return decoder.decode({
+      size: Number(request.headers['content-length']) || undefined,
+      receive: () => receivePicture(request, reply),
+    })
+  })
 }
