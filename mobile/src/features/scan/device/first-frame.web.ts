@@ -1,10 +1,10 @@
-const PATIENCE_MS = 2000
+const PATIENCE_MS = 3000
 const PAUSE_MS = 50
 const SAMPLE_SIDE = 16
 
 function showsPicture(video: HTMLVideoElement | null): boolean {
   const sample = new OffscreenCanvas(SAMPLE_SIDE, SAMPLE_SIDE).getContext('2d')
-  if (!sample || !video?.videoWidth) return false
+  if (!sample || video?.readyState !== HTMLMediaElement.HAVE_ENOUGH_DATA) return false
   sample.drawImage(video, 0, 0, SAMPLE_SIDE, SAMPLE_SIDE)
   const pixels = new Uint32Array(sample.getImageData(0, 0, SAMPLE_SIDE, SAMPLE_SIDE).data.buffer)
   return pixels.some((pixel) => pixel !== pixels[0])

@@ -6,25 +6,16 @@ import { openPictureFile } from './picture-file'
 
 const UPLOAD_SIDE = 1280
 const UPLOAD_QUALITY = 0.75
-const WARM_UP_TRIES = 30
-const WARM_UP_PAUSE_MS = 100
 
-/** A browser's camera says that it is ready before its first frame, so this waits for one. */
-export async function takePicture(
-  camera: CameraView | null,
-  triesLeft = WARM_UP_TRIES,
-): Promise<string> {
+export async function takePicture(camera: CameraView | null): Promise<string> {
   if (!camera) throw new Error('The camera is not running.')
-  if (triesLeft === WARM_UP_TRIES) await waitForFirstFrame()
-  try {
-    return (await camera.takePictureAsync({ imageType: 'jpg', quality: 0.9, shutterSound: false }))
-      .uri
-  } catch (error) {
-    const isWarmingUp = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY'
-    if (!isWarmingUp || triesLeft === 0) throw error
-    await new Promise((resume) => setTimeout(resume, WARM_UP_PAUSE_MS))
-    return takePicture(camera, triesLeft - 1)
-  }
+  await waitForFirstFrame()
+  const photo = await camera.takePictureAsync({
+    imageType: 'jpg',
+    quality: 0.9,
+    shutterSound: false,
+  })
+  return photo.uri
 }
 
 /** Null when the user backs out. */
