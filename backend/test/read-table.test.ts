@@ -71,6 +71,11 @@ it('counts the lines inside a quoted cell', async () => {
   expect(rows.map(({ line }) => line)).toEqual([2, 5])
 })
 
+it('reads a header whose names are wrapped', async () => {
+  const [row] = await read('"Set\r\nname",price\r\nA,1')
+  expect([row.line, row.text('setName')]).toEqual([3, 'A'])
+})
+
 it('reads quotes as people type them', async () => {
   const rows = await read('setName, price\n"Big" bus, "1,234.50"\n6" figure, ""\n"A, ""B""" ,2')
   expect(rows.map((row) => [row.text('setName'), row.text('price')])).toEqual([

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import {
   type NamedSet,
   type OwnedItemFields,
@@ -6,12 +5,10 @@ import {
   toAmountOrNull,
 } from '@set-tracker/domain'
 import type { Insertable } from 'kysely'
-import { inBatches } from '../db/batches'
 import type { Database } from '../db/database'
+import { inTurns } from '../db/in-turns'
 import type { Tables } from '../db/tables'
 import type { CollectionImportRow } from '../db/tables/collection-imports'
-
-const ITEMS_PER_STATEMENT = 250
 
 /** What makes two items the same purchase. */
 export type Purchase = Omit<OwnedItemFields, 'notes'>
@@ -79,12 +76,11 @@ export async function insertImport(
   await db.insertInto('collection_imports').values(record).execute()
   const { user_id, id: import_id, imported_at } = record
   const origin = { user_id, import_id, created_at: imported_at, updated_at: imported_at }
-  for (const batch of inBatches(items, ITEMS_PER_STATEMENT)) {
+  for await (const batch of inTurns(items)) {
     await db
       .insertInto('owned_items')
       .values(batch.map((item) => ({ ...item, ...origin })))
       .execute()
-    await yieldToRequests()
   }
 }
 

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto'
 import {
   formatCount,
   formatDate,
+  type Holding,
   type ImportedItem,
   type ImportOptions,
   type ImportPreview,
@@ -15,6 +16,7 @@ import {
 } from '@set-tracker/domain'
 import { invalidRequest, notFound, RequestError } from '../core/errors'
 import type { Database } from '../db/database'
+import { inTurns } from '../db/in-turns'
 import { findDuplicates } from '../imports/collection/duplicates'
 import { openSheet } from '../imports/collection/open-sheet'
 import { type CollectionFile, readCollectionFile } from '../imports/collection/read-collection'
@@ -110,14 +112,17 @@ async function describePlan(
   { user, file }: Upload,
   { items, duplicateLines, repeatOf }: Plan,
 ): Promise<ImportPreview> {
-  const sets = await findSetSummaries(
-    db,
-    items.map((item) => item.setNumber),
-  )
-  const holdings = items.flatMap((item) => {
-    const set = sets.get(item.setNumber)
-    return set ? [{ ...item, set }] : []
-  })
+  const holdings: Holding[] = []
+  for await (const batch of inTurns(items)) {
+    const sets = await findSetSummaries(
+      db,
+      batch.map((item) => item.setNumber),
+    )
+    for (const item of batch) {
+      const set = sets.get(item.setNumber)
+      if (set) holdings.push({ ...item, set })
+    }
+  }
   const { totals } = valuePortfolio(holdings, { currency: user.currency, now: now() })
   const sums = totals.map(({ currency, value, cost }) => ({
     currency,

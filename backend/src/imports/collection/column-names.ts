@@ -116,12 +116,12 @@ export function matchName(field: ImportField, key: string): NameMatch | null {
   return rank < 0 ? null : { rank, isSure: rank < sure.length }
 }
 
-const LONGEST_NAME = 60
+export const LONGEST_COLUMN_NAME = 60
 
 /** The fields that these cells would name, if they were a header. */
 export function fieldsNamedBy(cells: readonly string[]): ImportField[][] {
   return cells
-    .filter((cell) => cell !== '' && cell.length <= LONGEST_NAME)
+    .filter((cell) => cell !== '' && cell.length <= LONGEST_COLUMN_NAME)
     .map(columnKey)
     .map((key) => IMPORT_FIELDS.filter((field) => matchName(field, key)))
     .filter((fields) => fields.length > 0)

@@ -7,7 +7,7 @@ import {
 import { TableError } from '../table/errors'
 import { Header } from '../table/header'
 import { Row } from '../table/row'
-import { columnKey, matchName } from './column-names'
+import { columnKey, LONGEST_COLUMN_NAME, matchName } from './column-names'
 import { readCondition, readYesOrNo, saysNotOwned } from './conditions'
 import { looksLikeDate } from './dates'
 import { knownText, Line } from './line'
@@ -166,7 +166,7 @@ export function mapColumns(sheet: Sheet, sets: SetCatalogue, chosen: ColumnNumbe
   const sampled = sheet.rows.slice(0, SAMPLE_ROWS)
   const columns = sheet.names.map((name, index) => ({
     number: index + 1,
-    name: name.trim(),
+    name: name.trim().slice(0, LONGEST_COLUMN_NAME),
     sample: sampled.flatMap(({ cells }) => knownText(cells[index]?.trim() ?? '') || []),
   }))
   const fields = chooseFields(columns, sheet.hasHeader, sets, chosen)

@@ -7,12 +7,12 @@ import {
   type SkippedLine,
   toAmountOrNull,
 } from '@set-tracker/domain'
+import { inTurns } from '../../db/in-turns'
 import { RowError } from '../table/errors'
 import { chooseSet, OpenVariantError } from './choose-set'
 import { readCondition } from './conditions'
 import { readCopies, shareTotal } from './copies'
 import { DateReader } from './dates'
-import { inTurns } from './in-turns'
 import type { Line } from './line'
 import { mapColumns, type MappedSheet } from './map-columns'
 import type { Sheet } from './open-sheet'
@@ -118,7 +118,7 @@ export async function readCollectionFile(
   const lines: ImportedItem[][] = []
   const skipped: SkippedLine[] = []
   const warnings = file.hasHeader ? [] : warnOfUnread(sheet, options)
-  await inTurns(sheet.lines, (each) => {
+  function readLine(each: Line): void {
     const { line } = each.row
     try {
       lines.push(readItems(each, reader))
@@ -128,7 +128,8 @@ export async function readCollectionFile(
       const variantsOf = error instanceof OpenVariantError ? error.variantsOf : undefined
       skipped.push({ line, reason: error.message, variantsOf })
     }
-  })
+  }
+  for await (const batch of inTurns(sheet.lines)) batch.forEach(readLine)
 
   const open = new Set([...lines.flat(), ...skipped].flatMap((each) => each.variantsOf ?? []))
   const reading = {

@@ -7,7 +7,8 @@ import {
   toMoney,
   type ValuedItem,
 } from '@set-tracker/domain'
-import { stringify } from 'csv-stringify/sync'
+import { type Options, stringify } from 'csv-stringify/sync'
+import { inTurns } from '../../db/in-turns'
 import { guardSetNumber, guardText } from './text-cells'
 
 type Cell = string | number | null | undefined
@@ -43,13 +44,21 @@ const COLUMNS: Record<string, (valued: ValuedItem<OwnedItem>) => Cell> = {
   [LABELS.notes]: ({ item }) => guardText(item.notes),
 }
 
+const CSV_OPTIONS: Options = {
+  record_delimiter: 'windows',
+  // Where Excel splits at semicolons or tabs, the text after one must not start a cell.
+  quoted_match: /[\r\n;\t]/,
+}
+
 /** With the byte-order mark and the line ends that Excel needs. */
-export function writeCollection(items: readonly ValuedItem<OwnedItem>[]): string {
+export async function writeCollection(items: readonly ValuedItem<OwnedItem>[]): Promise<string> {
   const cells = Object.values(COLUMNS)
-  return stringify([Object.keys(COLUMNS), ...items.map((item) => cells.map((of) => of(item)))], {
-    bom: true,
-    record_delimiter: 'windows',
-    // Where Excel splits at semicolons or tabs, the text after one must not start a cell.
-    quoted_match: /[\r\n;\t]/,
-  })
+  let csv = stringify([Object.keys(COLUMNS)], { ...CSV_OPTIONS, bom: true })
+  for await (const batch of inTurns(items)) {
+    csv += stringify(
+      batch.map((item) => cells.map((cellOf) => cellOf(item))),
+      CSV_OPTIONS,
+    )
+  }
+  return csv
 }

@@ -31,7 +31,7 @@ function mend(text: string, delimiter: string): string {
   )
 }
 
-function countLineBreaks(cells: readonly string[]): number {
+export function countLineBreaks(cells: readonly string[]): number {
   let count = 0
   for (const cell of cells) count += cell.match(/\r\n?|\n/g)?.length ?? 0
   return count

@@ -1,6 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import { type DecimalMark, readTypedAmount } from '@set-tracker/domain'
-import { type CsvRecord, RecordSplitter, splitLine } from './csv-records'
+import { countLineBreaks, type CsvRecord, RecordSplitter, splitLine } from './csv-records'
 import { TableError } from './errors'
 import { type Column, Header } from './header'
 import { type Conventions, Row } from './row'
@@ -10,7 +10,8 @@ import { type Bytes, openText, type TextSource } from './text-stream'
 const DELIMITERS = [',', ';', '\t', '|']
 const HEADER_WITHIN_LINES = 20
 const MAX_UNZIPPED_BYTES = 512 * 2 ** 20
-const LINE = /[^\r\n]*(?:\r\n|\n|\r|$)/y
+// A short quoted cell may hold line breaks, as a column's name does when it is wrapped by hand.
+const LINE = /((?:(?<![^,;\t|\r\n])"[^"]{0,200}"(?![^,;\t|\r\n])|[^\r\n])*)(?:\r\n|\n|\r|$)/y
 
 export interface TableLayout {
   matches(header: Header): boolean
@@ -42,6 +43,7 @@ interface Heading<Layout> {
   header: Header
   delimiter: string
   line: number
+  nextLine: number
   /** The characters up to the end of the header's line. */
   length: number
 }
@@ -51,16 +53,19 @@ function findHeading<Layout extends TableLayout>(
   layouts: readonly Layout[],
 ): Heading<Layout> | null {
   const lines = new RegExp(LINE)
-  for (let line = 1; line <= HEADER_WITHIN_LINES; line++) {
-    const text = lines.exec(head)?.[0].replace(/[\r\n]/g, '') ?? ''
+  let line = 1
+  while (line <= HEADER_WITHIN_LINES) {
+    const text = lines.exec(head)?.[1] ?? ''
+    const nextLine = line + 1 + countLineBreaks([text])
     const readings = DELIMITERS.map((delimiter) => ({
       delimiter,
       header: new Header(splitLine(text, delimiter)),
     })).sort((left, right) => right.header.names.length - left.header.names.length)
     for (const { delimiter, header } of readings) {
       const layout = layouts.find((each) => each.matches(header))
-      if (layout) return { layout, header, delimiter, line, length: lines.lastIndex }
+      if (layout) return { layout, header, delimiter, line, nextLine, length: lines.lastIndex }
     }
+    line = nextLine
   }
   return null
 }
@@ -70,7 +75,7 @@ async function* readBatches(
   heading: Heading<unknown>,
   conventions: Conventions,
 ): AsyncGenerator<Row[]> {
-  const splitter = new RecordSplitter(heading.delimiter, heading.line + 1)
+  const splitter = new RecordSplitter(heading.delimiter, heading.nextLine)
   const toRow = ({ line, cells }: CsvRecord): Row =>
     new Row(line, cells, heading.header, conventions)
   let position = 0
