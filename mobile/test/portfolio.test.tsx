@@ -38,7 +38,7 @@ describe('Portfolio', () => {
     await screen.findByText('Cannot connect')
     expect(screen.queryByText('No sets yet')).toBeNull()
     backend.failure = null
-    await press('Try again')
+    await act(async () => fireEvent.press(screen.getByText('Try again')))
     expect((await totals()).getByText('+$100.00 +33.3%')).toBeOnTheScreen()
   })
 
