@@ -64,6 +64,11 @@ it.each([
     'Set,Owned,Box\n10300,1,MISB\n75192,3,Open box\n１０３００,1,Ｕｓｅｄ',
     ['1 10300-1 sealed', '3 75192-1 built', '1 10300-1 used'],
   ],
+  [
+    "a database's column names",
+    'set_num,cost_per_unit_eur,quantity_sold,purchase_quantity,current_price\n10300.0,10,0,3,99',
+    ['3 10300-1 built 10 EUR'],
+  ],
   ['a bare list', '10300\n\n75192-1\n', ['1 10300-1 built', '1 75192-1 built']],
   [
     'a list on one line',

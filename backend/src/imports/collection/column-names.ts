@@ -40,11 +40,8 @@ const NAMES: Record<ImportField, Names> = {
       exactly('(set|total)?(qty|quantity)|qnty|quant|copies|anzahl|menge|aantal|quantite|qte'),
       exactly('cantidad|quantita|antal|howmany|(number|no)of(sets|copies|boxes)'),
     ],
-    vague: [
-      exactly(
-        'count|amount|units|boxes|own(ed)?|have|stock|instock|onhand|(qty|quantity)(bought|purchased)',
-      ),
-    ],
+    vague: [/qty|quantity/, exactly('count|amount|units|boxes|own(ed)?|have|stock|instock|onhand')],
+    never: /sold|sale|want|wish|need|missing|piece|part|fig|new|used|sealed|open|built/,
   },
   quantityNew: {
     sure: [exactly(`${COUNT}(owned)?(new|sealed)|(new|sealed)${COUNT}`)],
@@ -56,7 +53,8 @@ const NAMES: Record<ImportField, Names> = {
     sure: [exactly('(set|item)?(condition|cond)|zustand|etat|staat|conditie|estado|condizione')],
     vague: [
       exactly('(set|build|box)?(state|status)|newor(used|opened?)|newused|sealed(or)?open(ed)?'),
-      exactly('(is)?(sealed|new|misb|nisb|nib|unopened|opened|open|built|assembled|used)'),
+      exactly('(is)?(sealed|new|misb|nisb|nib|unopened|opened|open)'),
+      exactly('(is)?(built|assembled|used)'),
     ],
   },
   totalPrice: {
@@ -67,12 +65,12 @@ const NAMES: Record<ImportField, Names> = {
   price: {
     sure: [
       exactly(`(unit)?(price|${PAID})+(each|ea|per(set|unit|box|item|copy))|unit(price|cost)`),
-      exactly(`(my|i|amount|actual|price|${BOUGHT})*${PAID}(price|amount)?|my(price|cost)`),
+      exactly(`(my|our|i|amount|actual|price|${BOUGHT})*${PAID}(price|amount)?|(my|our)price`),
       exactly(`${BOUGHT}(price|for|amount)|price${BOUGHT}|(ein)?kaufpreis|prixdachat|aankoopprijs`),
     ],
     vague: [
       new RegExp(`${PAID}|${BOUGHT}(price|at)|precio(de)?compra`),
-      exactly('price|preis|prix|prijs|precio|prezzo|pris'),
+      exactly('price|preis|prix|prijs|precio|prezzo|pris|amount'),
     ],
     never: new RegExp(`total|${NOT_PAID.source}`),
   },
