@@ -1,9 +1,7 @@
 import type { WriteBriefly } from './brief-writes'
 import { type CheckedFile, type ImportRun, readEntry, scopeFor } from './checked-file'
 
-const ROWS_PER_TRANSACTION = 2000
-/** These are several times quicker to write, and each commit waits for the disk. */
-const LIST_ROWS_PER_TRANSACTION = 10_000
+const USUAL_ROWS_PER_TRANSACTION = 1000
 
 /** Holds each list's entries back until its last row, so that no list is ever stored in part. */
 function wholeLists(
@@ -31,7 +29,7 @@ export async function writeFile(
   const { layout, batches } = file.table
   const scope = scopeFor(file, run)
   const completedBy = wholeLists(file.listEnds)
-  const batchSize = layout.listOf ? LIST_ROWS_PER_TRANSACTION : ROWS_PER_TRANSACTION
+  const batchSize = layout.rowsPerTransaction ?? USUAL_ROWS_PER_TRANSACTION
   const ready: unknown[] = []
   const flush = async (): Promise<void> => {
     const entries = ready.splice(0)

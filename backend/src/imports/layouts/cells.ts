@@ -5,6 +5,8 @@ import type { Row } from '../table/row'
 import type { FileScope } from './layout'
 
 const MAX_ID_LENGTH = 64
+/** Nearly every id, and none that needs a closer look. */
+const PLAIN_ID = /^\d[\w-]{0,31}$/
 const FORMATTED_NUMBER = /^(\d{1,3}(?:[,.'’\s]\d{3})+|\d+(?=[.,]))(?:[.,]0{1,2})?$/
 const TOTAL = /^(sub|grand )?totals?:?$/i
 const WEB_ADDRESS = /^https?:\/\/[\w-]+(\.[\w-]+)*(:\d{1,5})?\//i
@@ -18,6 +20,8 @@ function withoutNumberFormat(code: string): string {
 }
 
 export function readId(row: Row, column: Column): string {
+  const cell = row.text(column)
+  if (cell !== null && PLAIN_ID.test(cell)) return cell
   const id = withoutNumberFormat(
     row.singleLine(column)?.replace(/^#\s*/, '') || row.missing(column),
   )

@@ -24,6 +24,8 @@ export interface Layout<Entry = unknown> extends TableLayout {
   isCatalogue?(header: Header): boolean
   /** Sets take their theme and minifigure count from such a table. */
   feedsSets?: boolean
+  /** More than usual for rows that are quick to write, since each commit waits for the disk. */
+  rowsPerTransaction?: number
   /** The id of the list that a row is part of. `write` gets all of a list's entries at once. */
   listOf?(row: Row): number | null
   /** Gives null for a sound row with nothing to store, and throws a RowError for a bad one. */

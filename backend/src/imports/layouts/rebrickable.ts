@@ -10,6 +10,7 @@ import type { FileScope, Layout } from './layout'
 import { type FactsEntry, writeFacts } from './write-facts'
 
 const UNKNOWN_COLOR_ID = -1
+const PLAIN_ROWS_PER_TRANSACTION = 20_000
 
 const readName = (row: Row): string => row.singleLine('name') ?? row.missing('name')
 const readNumber = (row: Row, column: string): number => row.integer(column) ?? row.missing(column)
@@ -27,6 +28,8 @@ function plainTable<Table extends CatalogueTable>(
     label: `Rebrickable's ${table}`,
     matches: (header) => header.hasAll(...columns),
     feedsSets: table === 'themes' || table === 'inventories',
+    // A server's next search waits until it has indexed a transaction's minifigures.
+    rowsPerTransaction: table === 'minifigs' ? undefined : PLAIN_ROWS_PER_TRANSACTION,
     read,
     write: (transaction, rows) => upsertRows(transaction, table, rows),
   }
@@ -53,6 +56,7 @@ function lineTable<Table extends LineTable>(
     label: `Rebrickable's ${table}`,
     matches: (header) => header.hasAll('inventory_id', 'quantity', ...columns),
     feedsSets: table === 'inventory_minifigs',
+    rowsPerTransaction: PLAIN_ROWS_PER_TRANSACTION,
     listOf: inventoryIdIfSound,
     read,
     write: (transaction, lines) => recordInventories(transaction, table, lines),

@@ -14,7 +14,7 @@ export interface CsvRecord {
 
 /** Rewrites what hand-typed files hold and the parser does not take. Valid CSV reads the same. */
 function mend(text: string, delimiter: string): string {
-  if (!text.includes('"')) return text.replace(CARRIAGE_RETURN, '\n')
+  if (!text.includes('"')) return text.includes('\r') ? text.replace(CARRIAGE_RETURN, '\n') : text
   const edge = `[${delimiter}\r\n]`
   const plain = `[^"${delimiter}\r\n]`
   // It may run on into the next chunk.

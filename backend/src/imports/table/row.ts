@@ -60,7 +60,8 @@ export class Row {
   /** A line break in a name or an id is the sign of a stray quote that swallowed other rows. */
   singleLine(column: Column): string | null {
     const text = this.text(column)
-    if (text?.includes('\n')) throw this.wrong(column, 'runs over several lines: check its quotes')
+    if (text?.includes('\n') || text?.includes('\r'))
+      throw this.wrong(column, 'runs over several lines: check its quotes')
     return text
   }
 

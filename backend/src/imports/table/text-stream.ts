@@ -8,6 +8,7 @@ import { TableError } from './errors'
 
 const HEAD_LENGTH = 256 * 1024
 const CHUNK_BYTES = 64 * 1024
+const UNZIP_BYTES = 1024 * 1024
 const GZIP_SIGNATURE = '1f8b'
 
 /** A file in memory, or a way to stream one from its start. */
@@ -25,7 +26,7 @@ async function* plainChunks(bytes: Bytes): AsyncGenerator<Buffer> {
   // A failure also destroys the last stream, so its reader hears of it.
   const plain =
     first?.toString('hex', 0, 2) === GZIP_SIGNATURE
-      ? pipeline(open(), createGunzip({ chunkSize: CHUNK_BYTES }), () => undefined)
+      ? pipeline(open(), createGunzip({ chunkSize: UNZIP_BYTES }), () => undefined)
       : open()
   for await (const chunk of plain as AsyncIterable<Buffer>) {
     for (let start = 0; start < chunk.length; start += CHUNK_BYTES) {
