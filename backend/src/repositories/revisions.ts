@@ -1,3 +1,4 @@
+import { CompiledQuery } from 'kysely'
 import type { Database } from '../db/database'
 
 /** `sets` covers facts, barcodes, minifigures and inventories; `prices` covers every figure. */
@@ -13,14 +14,15 @@ export async function readRevision(db: Database, subject: RevisionSubject): Prom
   return row?.revision ?? 0
 }
 
+// Plain SQL, because every look-up runs it and building a query costs more than running this one.
+const SUM_OF_REVISIONS = CompiledQuery.raw(
+  `select sum(revision) as revision from revisions where subject in ('sets', 'prices')`,
+)
+
 /** Moves whenever either subject's revision does. */
 export async function readCatalogueRevision(db: Database): Promise<number> {
-  const { revision } = await db
-    .selectFrom('revisions')
-    .select(({ fn }) => fn.sum<number | null>('revision').as('revision'))
-    .where('subject', 'in', ['sets', 'prices'])
-    .executeTakeFirstOrThrow()
-  return revision ?? 0
+  const { rows } = await db.executeQuery<{ revision: number | null }>(SUM_OF_REVISIONS)
+  return rows[0]?.revision ?? 0
 }
 
 export async function bumpRevision(db: Database, subject: RevisionSubject): Promise<void> {

@@ -17,8 +17,16 @@ type Call<E extends Endpoint> = EndpointRequest<E> & {
   reply: FastifyReply
 }
 
-/** The endpoint's reply, or `reply.send(...)` of bytes that are already serialised. */
-type Outcome<E extends Endpoint> = EndpointReply<E> | FastifyReply
+type JsonText = string & { readonly isJsonText: true }
+
+/** The endpoint's reply, as a value or already serialised, or `reply.send(...)` of its bytes. */
+type Outcome<E extends Endpoint> = EndpointReply<E> | JsonText | FastifyReply
+
+/** For a handler to return: Fastify sends text that is labelled as JSON as it is. */
+export function jsonText(reply: FastifyReply, json: string): JsonText {
+  reply.type('application/json; charset=utf-8')
+  return json as JsonText
+}
 
 function schemaOf({
   summary,

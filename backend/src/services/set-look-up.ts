@@ -8,13 +8,17 @@ import { type DetailRequest, readSetDetails, unknownSet } from './set-detail'
 import { sharingReads } from './shared-reads'
 
 const CACHE_BYTES = 32_000_000
-const BYTES_OF_A_KEY = 300
-const BYTES_WITHOUT_REVIEWS = 1500
+const BYTES_BESIDE_JSON = 600
+
+/** A detail that is ready to send, with what a price refresh needs to know of it. */
+export interface FoundSet extends Pick<SetDetail, 'setNumber' | 'quotes'> {
+  json: string
+}
 
 /** `currency` is the user's setting, which picks the retail price and the part-out value. */
 export interface SetLookUp {
-  byNumber: (setNumber: string, currency: string) => Promise<SetDetail>
-  byBarcode: (code: string, currency: string) => Promise<SetDetail[]>
+  byNumber: (setNumber: string, currency: string) => Promise<FoundSet>
+  byBarcode: (code: string, currency: string) => Promise<FoundSet[]>
 }
 
 function ean13Of(code: string): string {
@@ -28,8 +32,8 @@ function ean13Of(code: string): string {
   return reading.ean13
 }
 
-function bytesOf({ reviews }: SetDetail): number {
-  return reviews.reduce((sum, { text }) => sum + 2 * text.length, BYTES_WITHOUT_REVIEWS)
+function toFoundSet(detail: SetDetail): FoundSet {
+  return { setNumber: detail.setNumber, quotes: detail.quotes, json: JSON.stringify(detail) }
 }
 
 /**
@@ -43,9 +47,10 @@ export function setLookUp(db: Database): SetLookUp {
   })
   const readHolders = sharingReads((codes: readonly string[]) => listBarcodeHolders(db, codes))
   const readDetail = sharingReads((wanted: readonly DetailRequest[]) => readSetDetails(db, wanted))
-  const answers = new LRUCache<string, { revision: number; sets: SetDetail[] }>({
+  const answers = new LRUCache<string, { revision: number; sets: FoundSet[] }>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: ({ sets }) => sets.reduce((sum, set) => sum + bytesOf(set), BYTES_OF_A_KEY),
+    sizeCalculation: ({ sets }) =>
+      sets.reduce((sum, { json }) => sum + json.length, BYTES_BESIDE_JSON),
     // A review or an inventory that is edited by hand moves no revision.
     ttl: MINUTE_MS,
   })
@@ -54,13 +59,13 @@ export function setLookUp(db: Database): SetLookUp {
     question: string,
     currency: string,
     findSetNumbers: () => string[] | Promise<string[]>,
-  ): Promise<SetDetail[]> {
+  ): Promise<FoundSet[]> {
     const key = currency + question
     const revision = await readRevision(key)
     const kept = answers.get(key)
     if (kept?.revision === revision) return kept.sets
     const reads = (await findSetNumbers()).map((setNumber) => readDetail({ setNumber, currency }))
-    const sets = (await Promise.all(reads)).filter((set) => set !== null)
+    const sets = (await Promise.all(reads)).filter((set) => set !== null).map(toFoundSet)
     answers.set(key, { revision, sets })
     return sets
   }

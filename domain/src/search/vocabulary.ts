@@ -11,8 +11,9 @@ const SHORTEST_WITH_TWO_TYPOS = 8
 const COMMON_WORD_HOLDERS = 10
 
 export function fitOf(typed: string, known: string): number {
-  if (known.startsWith(typed)) return known.length === typed.length ? FIT.whole : FIT.start
-  return typed.length >= SHORTEST_INSIDE && known.includes(typed) ? FIT.inside : 0
+  const at = known.indexOf(typed)
+  if (at === 0) return known.length === typed.length ? FIT.whole : FIT.start
+  return at > 0 && typed.length >= SHORTEST_INSIDE ? FIT.inside : 0
 }
 
 /** Numbers are never corrected: one digit away is another set. */
@@ -37,16 +38,18 @@ export interface WordMatch {
 /** Each known word, with the positions of the entries that hold it. */
 export class Vocabulary {
   private readonly holdersByWord = new Map<string, number[]>()
+  private joinedWords: string | null = null
 
   has(word: string): boolean {
     return this.holdersByWord.has(word)
   }
 
   hasWordStarting(start: string): boolean {
-    return [...this.holdersByWord.keys()].some((word) => word.startsWith(start))
+    return this.lines().includes(`\n${start}`)
   }
 
   add(words: readonly string[], position: number): void {
+    this.joinedWords = null
     for (const word of words) {
       const holders = this.holdersByWord.get(word)
       if (holders) holders.push(position)
@@ -55,6 +58,7 @@ export class Vocabulary {
   }
 
   remove(words: readonly string[], position: number): void {
+    this.joinedWords = null
     for (const word of words) {
       const holders = this.holdersByWord.get(word) ?? []
       holders.splice(holders.indexOf(position), 1)
@@ -62,14 +66,24 @@ export class Vocabulary {
     }
   }
 
+  /** `typed` is not empty. */
   match(typed: string): WordMatch[] {
+    const lines = this.lines()
+    const sought = typed.length < SHORTEST_INSIDE ? `\n${typed}` : typed
     const matches: WordMatch[] = []
-    this.holdersByWord.forEach((holders, known) => {
-      const fit = fitOf(typed, known)
-      if (fit > 0) matches.push({ fit, holders })
-    })
+    for (let at = lines.indexOf(sought); at !== -1;) {
+      const end = lines.indexOf('\n', at + 1)
+      const known = lines.slice(lines.lastIndexOf('\n', at) + 1, end)
+      matches.push({ fit: fitOf(typed, known), holders: this.holdersByWord.get(known) ?? [] })
+      at = lines.indexOf(sought, end)
+    }
     const holderCount = matches.reduce((sum, { holders }) => sum + holders.length, 0)
     return holderCount < COMMON_WORD_HOLDERS ? [...matches, ...this.nearMisses(typed)] : matches
+  }
+
+  /** Every word on a line of its own: one string is searched far faster than many. */
+  private lines(): string {
+    return (this.joinedWords ??= `\n${[...this.holdersByWord.keys()].join('\n')}\n`)
   }
 
   private nearMisses(typed: string): WordMatch[] {

@@ -9,7 +9,6 @@ import {
 import { callApi } from './api'
 import { queryClient } from './query-client'
 
-const MAX_SEARCH_RESULTS = 50
 const INDEX_KEY = ['offline-index']
 
 /** Fetches the index unless the one on this device is under a day old. Never rejects. */
@@ -62,13 +61,13 @@ export function findCachedSetsByBarcode(ean13: string): SetSummary[] {
 /** Kept between searches, since indexing is most of the work and few sets ever change. */
 const nameIndex = new NameIndex()
 
-/** Ranked as the server ranks them. */
+/** Every match, so that filters miss none, ranked as the server ranks them. */
 export function searchCachedSets(q: string): SetSummary[] {
   const sets = cachedSets()
   for (const { setNumber, name, theme, year, pieces } of sets.values()) {
     nameIndex.put({ id: setNumber, name, theme, year, pieces })
   }
-  const page = { offset: 0, limit: MAX_SEARCH_RESULTS }
+  const page = { offset: 0, limit: sets.size }
   const { entries } = nameIndex.search(q, { ...page, filter: ({ id }) => sets.has(id) })
   return entries.flatMap(({ id }) => sets.get(id) ?? [])
 }
