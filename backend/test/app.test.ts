@@ -19,6 +19,18 @@ test('a token names its user, and an unknown address is a JSON error', async () 
   expect((await collector.get('/nothing')).body.error.code).toBe('not_found')
 })
 
+test('a request labelled as JSON may have no body, but not a broken one', async () => {
+  const { db, signIn } = await testApp()
+  await seedSet(db)
+  const collector = await signIn()
+  const asJson = { 'content-type': 'application/json' }
+  const watch = (await collector.post('/watches', { setNumber: '10300-1', type: 'restock' })).body
+  expect((await collector.delete(`/watches/${watch.id}`, '', asJson)).status).toBe(204)
+  for (const body of ['', '{broken'])
+    expect((await collector.post('/watches', body, asJson)).status).toBe(400)
+  expect((await collector.get('')).status).toBe(404)
+})
+
 test('set summaries carry their prices and leave out unknown sets', async () => {
   const { db } = await testApp()
   await seedSet(db, { newPrice: 200, retailPrice: 199.99 })

@@ -9,6 +9,16 @@ import { describeApi } from './openapi'
 import { addSecurityHeaders } from './security-headers'
 import { serveWebApp } from './web-app'
 
+/** Many clients label every request as JSON, a DELETE with no body too. */
+function allowEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  )
+}
+
 /** The API under `/api`, and the web build everywhere else. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.log
@@ -22,6 +32,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.setValidatorCompiler(validatorCompiler)
   // Replies are typed by their schemas, and the tests check them, so they are not parsed again.
   app.setSerializerCompiler(() => JSON.stringify)
+  allowEmptyJson(app)
   app.setErrorHandler(replyWithError)
   addSecurityHeaders(app)
 

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify'
 import { notFound } from '../core/errors'
 import { webBuildFolder } from '../package-files'
 
+const API = /^\/api(\/|\?|$)/
 // The export names these files by their content, so they never change.
 const FINGERPRINTED = /^\/(_expo|assets)\//
 
@@ -19,10 +20,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     done(null, payload)
   })
   app.setNotFoundHandler((request, reply) => {
-    const isScreen =
-      request.method === 'GET' &&
-      !request.url.startsWith('/api/') &&
-      !FINGERPRINTED.test(request.url)
+    const isRead = request.method === 'GET' || request.method === 'HEAD'
+    const isScreen = isRead && !API.test(request.url) && !FINGERPRINTED.test(request.url)
     if (isBuilt && isScreen) return reply.sendFile('index.html')
     throw notFound('There is nothing at this address.')
   })
