@@ -1,23 +1,8 @@
 import { barPainter } from './blurred-bars'
-import { valueAt } from './grey-image'
 import { combine, dot } from './least-squares'
-import { SCANLINE_SAMPLES } from './scanline'
+import { PADDING, Row, ROW_LENGTH, STEPS_AT_WIDTH, STEPS_PER_MODULE, WIDTHS } from './scanline-row'
 import { type Field, FIELDS } from './symbology'
 
-/** The module widths tried, in scanline samples. */
-export const WIDTHS = Array.from({ length: 14 }, (_, step) => 2.15 * 1.08 ** step)
-/** At each width, a field is tried at every half module. */
-export const STEPS_PER_MODULE = 2
-export const STEPS_AT_WIDTH = WIDTHS.map((width) =>
-  Math.floor((SCANLINE_SAMPLES * STEPS_PER_MODULE) / width),
-)
-/** Scores are held at `widthIndex * ROW_LENGTH + step`. */
-export const ROW_LENGTH = STEPS_AT_WIDTH[0]!
-
-/** Keeps flat paper from matching a pattern with its noise. */
-const NOISE_VARIANCE = 2
-/** The steps beyond each end of a scanline that a template can reach. */
-const PADDING = 8 * STEPS_PER_MODULE
 const paint = barPainter({ blur: 0.6, spread: 0 }, STEPS_PER_MODULE)
 
 /** How a field looks with these modules, as brightness around a mean of 0. */
@@ -41,89 +26,74 @@ const DIGIT_PARTS = Array.from({ length: DIGIT.modules }, (_, edge) => {
   const darkFromEdge = templateOf(DIGIT, '0'.repeat(edge).padEnd(DIGIT.modules, '1'))
   return combine([darkFromEdge, EMPTY_DIGIT], [1, -1])
 })
-const DIGIT_EDGES = Uint8Array.from(
-  DIGIT.patterns.flatMap((pattern) =>
-    [...pattern.matchAll(/(?=01|10)/g)].map(({ index }) => index + 1),
-  ),
-)
-const DIGIT_SCALES = Float64Array.from(
-  DIGIT.patterns,
-  (pattern) => 1 / normOf(templateOf(DIGIT, pattern)),
-)
 
-const GUARDS = FIELDS.filter(({ patterns }) => patterns.length === 1).map((field) => {
+interface DigitPattern {
+  edges: number[]
+  /** Brings the pattern's template to length 1. */
+  scale: number
+}
+
+const DIGIT_PATTERNS = DIGIT.patterns.map((pattern): DigitPattern => ({
+  edges: [...pattern.matchAll(/(?=01|10)/g)].map(({ index }) => index + 1),
+  scale: 1 / normOf(templateOf(DIGIT, pattern)),
+}))
+
+interface Guard {
+  field: Field
+  template: Float64Array
+}
+
+const GUARDS = FIELDS.filter(({ patterns }) => patterns.length === 1).map((field): Guard => {
   const template = templateOf(field, field.patterns[0]!)
   return { field, template: combine([template], [1 / normOf(template)]) }
 })
 
-/** A scanline resampled for one module width, with running sums that give any window's contrast. */
-class Row {
-  readonly values = new Float64Array(ROW_LENGTH + 2 * PADDING)
-  private readonly sums = new Float64Array(this.values.length + 1)
-  private readonly squares = new Float64Array(this.values.length + 1)
-
-  load(line: Float64Array, widthIndex: number): void {
-    const { values, sums, squares } = this
-    const stepLength = WIDTHS[widthIndex]! / STEPS_PER_MODULE
-    const end = STEPS_AT_WIDTH[widthIndex]! + 2 * PADDING
-    for (let index = 0; index < end; index++) {
-      const value = valueAt(line, (index - PADDING + 0.5) * stepLength)
-      values[index] = value
-      sums[index + 1] = sums[index]! + value
-      squares[index + 1] = squares[index]! + value * value
-    }
-  }
-
-  contrast(first: number, size: number): number {
-    const sum = this.sums[first + size]! - this.sums[first]!
-    const squares = this.squares[first + size]! - this.squares[first]!
-    return Math.sqrt(squares - (sum * sum) / size + NOISE_VARIANCE * size)
-  }
-
-  product(first: number, template: Float64Array): number {
-    const { values } = this
-    let even = 0
-    let odd = 0
-    for (let index = 0; index < template.length; index += 2) {
-      even += values[first + index]! * template[index]!
-      odd += values[first + index + 1]! * template[index + 1]!
-    }
-    return even + odd
-  }
-}
-
 /** Where a field's template begins in a row, when the field itself begins at step 0. */
 const leadOf = ({ before }: Field): number => PADDING - (before.length - 0.5) * STEPS_PER_MODULE
 
-/** The right half's patterns are the left half's with dark and light swapped. */
-function correlateDigits(row: Row, left: Float32Array, right: Float32Array): void {
-  const products = new Float64Array(DIGIT_PARTS.length)
-  const lead = leadOf(DIGIT) | 0
-  for (let step = 0; step < left.length; step++) {
-    for (let part = 0; part < products.length; part++)
-      products[part] = row.product(lead + step, DIGIT_PARTS[part]!)
-    let highest = -Infinity
-    let lowest = Infinity
-    for (let pattern = 0; pattern < DIGIT_SCALES.length; pattern++) {
-      const edges =
-        products[DIGIT_EDGES[3 * pattern]!]! -
-        products[DIGIT_EDGES[3 * pattern + 1]!]! +
-        products[DIGIT_EDGES[3 * pattern + 2]!]!
-      const product = (products[0]! + edges) * DIGIT_SCALES[pattern]!
-      if (product > highest) highest = product
-      if (product < lowest) lowest = product
-    }
-    const contrast = row.contrast(lead + step, EMPTY_DIGIT.length)
-    left[step] = highest / contrast
-    right[step] = -lowest / contrast
+// Scratch space for one row at a time.
+const scratch = (): Float64Array => new Float64Array(ROW_LENGTH + PADDING)
+const PRODUCTS = DIGIT_PARTS.map(scratch)
+const [HIGHEST, LOWEST] = [scratch(), scratch()]
+
+/** Raises each step's highest product and lowers its lowest, where this pattern goes beyond them. */
+function tryPattern({ edges, scale }: DigitPattern, steps: number): void {
+  const empty = PRODUCTS[0]!
+  const toDark = PRODUCTS[edges[0]!]!
+  const toLight = PRODUCTS[edges[1]!]!
+  const toDarkAgain = PRODUCTS[edges[2]!]!
+  const highest = HIGHEST
+  const lowest = LOWEST
+  for (let step = 0; step < steps; step++) {
+    const product = (empty[step]! + toDark[step]! - toLight[step]! + toDarkAgain[step]!) * scale
+    // The larger and the smaller of two numbers, without a branch for the processor to mispredict.
+    const high = highest[step]!
+    const low = lowest[step]!
+    highest[step] = (high + product + Math.abs(high - product)) * 0.5
+    lowest[step] = (low + product - Math.abs(low - product)) * 0.5
   }
 }
 
-function correlateGuard(row: Row, guard: (typeof GUARDS)[number], scores: Float32Array): void {
-  const { field, template } = guard
+/** The right half's patterns are the left half's with dark and light swapped. */
+function correlateDigits(row: Row, left: Float32Array, right: Float32Array): void {
+  const lead = leadOf(DIGIT) | 0
+  DIGIT_PARTS.forEach((part, index) => row.slide(part, lead, left.length, PRODUCTS[index]!))
+  HIGHEST.fill(0)
+  LOWEST.fill(0)
+  for (const pattern of DIGIT_PATTERNS) tryPattern(pattern, left.length)
+  for (let step = 0; step < left.length; step++) {
+    const contrast = row.contrast(lead + step, EMPTY_DIGIT.length)
+    left[step] = HIGHEST[step]! / contrast
+    right[step] = -LOWEST[step]! / contrast
+  }
+}
+
+function correlateGuard(row: Row, { field, template }: Guard, scores: Float32Array): void {
   const lead = leadOf(field) | 0
+  const products = PRODUCTS[0]!
+  row.slide(template, lead, scores.length, products)
   for (let step = 0; step < scores.length; step++)
-    scores[step] = row.product(lead + step, template) / row.contrast(lead + step, template.length)
+    scores[step] = products[step]! / row.contrast(lead + step, template.length)
 }
 
 /** For each of the 15 fields, the normalised correlation of its best pattern with the scanline. */

@@ -1,10 +1,5 @@
-import {
-  correlateFields,
-  ROW_LENGTH,
-  STEPS_AT_WIDTH,
-  STEPS_PER_MODULE,
-  WIDTHS,
-} from './correlate-fields'
+import { correlateFields } from './correlate-fields'
+import { ROW_LENGTH, STEPS_AT_WIDTH, STEPS_PER_MODULE, WIDTHS } from './scanline-row'
 import { type Field, FIELDS, SYMBOL_MODULES } from './symbology'
 
 const WIDTH_CHANGE_COST = 0.06

@@ -26,7 +26,8 @@ export function scoreDigits(observed: Float64Array, optics: Optics, choices: num
     return templates.map((template) => {
       let error = 0
       for (let index = 0; index < template.length; index++) {
-        error += (residual[first + index]! + present[index]! - template[index]!) ** 2
+        const difference = residual[first + index]! + present[index]! - template[index]!
+        error += difference * difference
       }
       return error
     })

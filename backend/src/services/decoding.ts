@@ -9,7 +9,7 @@ import { workerFile } from '../package-files'
 export const MAX_PICTURE_BYTES = 15 * 1024 * 1024
 export const MAX_PICTURES_IN_FLIGHT = 24
 /** Uploads beyond this wait unread, which leaves their bytes with the sender. */
-const MAX_BYTES_IN_MEMORY = 3 * MAX_PICTURE_BYTES
+const MAX_BYTES_IN_MEMORY = 2 * MAX_PICTURE_BYTES
 /** The app's captures are below this, and never wait behind a large upload. */
 const SMALL_UPLOAD_BYTES = 1024 * 1024
 const MAX_PIXELS = 60_000_000
@@ -118,8 +118,10 @@ export class BarcodeDecoder {
       maxThreads: THREADS,
       idleTimeout: IDLE_THREAD_MS,
     }))
+    // A large buffer has its memory to itself, and can be handed over without a copy.
+    const transferList = bytes.length > SMALL_UPLOAD_BYTES ? [bytes.buffer as ArrayBuffer] : []
     const read = (): Promise<DecodeOutcome> =>
-      pool.run({ bytes, longestSide: Math.max(width, height) })
+      pool.run({ bytes, longestSide: Math.max(width, height) }, { transferList })
     return width * height > MAX_PIXELS_SIDE_BY_SIDE
       ? this.hugePictureTurn.runExclusive(read)
       : read()
