@@ -18,6 +18,7 @@ const SCREENS = [
   '/news',
   '/alerts',
   '/profile',
+  '/import',
   '/sets/10300-1',
   '/sets/10300-1/parts',
   '/sets/10300-1/minifigs',

@@ -1,12 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useIsCramped } from '@/hooks/useIsNarrow'
 import { colors, space } from '@/theme'
 import { Column, Row } from './layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
-
-const LARGE_FONT_SCALE = 1.5
 
 interface Props {
   title: string
@@ -29,14 +28,13 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactNode {
-  // Large text needs the picture's room, and more lines, to show a whole name.
-  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE
+  const isCramped = useIsCramped()
   const Frame = onPress ? Touchable : View
   return (
     <Frame style={styles.row} {...(onPress && { onPress })}>
-      {!isTextLarge && leading}
+      {leading}
       <Column grow>
-        <Text variant="name" numberOfLines={titleLines ?? (isTextLarge ? undefined : 2)}>
+        <Text variant="name" numberOfLines={titleLines ?? (isCramped ? undefined : 2)}>
           {title}
         </Text>
         <Row wrap style={styles.details}>

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import Blocks from 'lucide-react-native/icons/blocks'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsCramped } from '@/hooks/useIsNarrow'
 import { colors, radius } from '@/theme'
 
 interface Props {
@@ -15,6 +16,8 @@ interface Props {
 export function Picture({ url, side = 48, placeholder: Placeholder = Blocks }: Props): ReactNode {
   // An address and not a flag, since a list reuses its rows.
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null)
+  // The name beside it says the same, and needs the room.
+  if (useIsCramped()) return null
   return (
     <View aria-hidden style={[styles.frame, { width: side, height: side }]}>
       <Placeholder size={side * 0.46} color={colors.label} strokeWidth={1.5} />

@@ -1,8 +1,8 @@
-import { formatMoney, type Minifig, toMoney } from '@set-tracker/domain'
+import { formatMoney, type Minifig, SAMPLE_SOURCE, toMoney } from '@set-tracker/domain'
 import { router } from 'expo-router'
 import PersonStanding from 'lucide-react-native/icons/person-standing'
 import type { ReactNode } from 'react'
-import { ListRow, Picture, Text } from '@/components/ui'
+import { Badge, ListRow, Picture, Text } from '@/components/ui'
 
 export function MinifigRow({
   minifig,
@@ -11,12 +11,13 @@ export function MinifigRow({
   minifig: Minifig
   quantity?: number
 }): ReactNode {
-  const { figId, name, imageUrl, value, currency } = minifig
+  const { figId, name, imageUrl, value, currency, source } = minifig
   return (
     <ListRow
       title={name}
       detail={quantity === undefined ? figId : `${figId} · ${quantity} in the set`}
       leading={<Picture url={imageUrl} placeholder={PersonStanding} />}
+      badges={source === SAMPLE_SOURCE && <Badge label={SAMPLE_SOURCE} />}
       trailing={
         value === null ? null : (
           <Text variant="figure">{formatMoney(toMoney(value, currency))}</Text>
