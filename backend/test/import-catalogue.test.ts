@@ -85,6 +85,13 @@ describe('merging', () => {
     expect(await readIn({ 'facts.csv': files['facts.csv'] })).toEqual(['facts.csv'])
   })
 
+  it('reads a file again once a faulty one that came with it is left out', async () => {
+    const { run, rows } = await testImporter()
+    await run({ ...NAMED, 'other.csv': 'setNumber,name,year\n10300-1,Other,\n1-1,One,soon' })
+    await run(NAMED)
+    expect(await rows('sets')).toMatchObject([{ name: 'Time Machine' }])
+  })
+
   it('reads a file again for a new --as-of, and for prices that were in the future', async () => {
     const { context, run, rows } = await testImporter()
     const header = 'setNumber,condition,price,currency,date'

@@ -4,6 +4,8 @@ import { type CheckedFile, checkFile, type ImportRun } from './checked-file'
 import { emptyReport, type FileReport } from './file-report'
 import { fileName, fingerprint, type ImportFile, pricedAt } from './import-file'
 
+const NEVER_MET_TERMS = 'read again'
+
 export interface PlannedFile {
   file: ImportFile
   report: FileReport
@@ -58,16 +60,17 @@ export async function planImport(
   return plan
 }
 
-/** The record of a file that was written, unless another run could get more out of it. */
+/** What to remember of a file that was written. */
 export function recordOf({
   checked,
   report,
   fingerprint,
   priceTerms,
 }: PlannedFile): ImportedFileRow | null {
-  if (!checked || !fingerprint || report.refusal !== null) return null
-  const { label, amountColumns } = checked.table.layout
-  if (!amountColumns) return { fingerprint, layout: label, price_terms: null }
-  // A price that is skipped today for being in the future is sound on a later day.
-  return report.skippedRows > 0 ? null : { fingerprint, layout: label, price_terms: priceTerms }
+  if (!checked || !fingerprint) return null
+  const { label: layout, amountColumns } = checked.table.layout
+  if (!amountColumns) return { fingerprint, layout, price_terms: null }
+  // Prices that were left out for their date may be sound on a later day.
+  const isWhole = report.refusal === null && report.skippedRows === 0
+  return { fingerprint, layout, price_terms: isWhole ? priceTerms : NEVER_MET_TERMS }
 }

@@ -103,28 +103,19 @@ export async function importFiles(
   { asOf, source = DEFAULT_SOURCE, rereads, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
   const run: ImportRun = { now: now(), asOf, source, setNumbers: new SetNumbers() }
-  const plan = await planImport(
-    files,
-    rereads ? [] : await listImportedFiles(db),
-    run,
-    (fileName, done) => onProgress?.({ step: 'Checking', fileName, done, total: files.length }),
+  const imported = rereads ? [] : await listImportedFiles(db)
+  const plan = await planImport(files, imported, run, (fileName, done) =>
+    onProgress?.({ step: 'Checking', fileName, done, total: files.length }),
   )
   const accepted = plan.flatMap(({ checked }) => checked ?? [])
-  if (accepted.length > 0) {
+  const withRows = accepted.filter(({ table }) => table.rowCount > 0)
+  if (withRows.length > 0) {
     const layouts = accepted.map(({ table }) => table.layout.label)
     // Nothing is on record while it is written, so the run after a kill does it again.
     await replaceImportedFiles(db, layouts, [])
-    await writeFiles(
-      db,
-      accepted.filter(({ table }) => table.rowCount > 0),
-      run,
-      onProgress,
-    )
-    await replaceImportedFiles(
-      db,
-      layouts,
-      plan.flatMap((planned) => recordOf(planned) ?? []),
-    )
+    await writeFiles(db, withRows, run, onProgress)
+    const records = plan.flatMap((planned) => recordOf(planned) ?? [])
+    await replaceImportedFiles(db, layouts, records)
     await advanceStatuses(db, utcDate(run.now))
   }
   const reports = plan.map(({ report }) => report)
