@@ -1,4 +1,5 @@
 import type { GreyImage } from './grey-image'
+import { combine, multiply, solveLeastSquares } from './least-squares'
 import { CELL_PIXELS, mapOrientations, type OrientationMap } from './orientation-map'
 
 /** A turned rectangle of parallel edges, in pixels of the pyramid's first image. */
@@ -9,6 +10,9 @@ export interface Region {
   angle: number
   length: number
   height: number
+  /** The middle line strays along the bars by `slope * d + bow * d²`, at a distance d from x and y. */
+  slope: number
+  bow: number
 }
 
 const MIN_CELLS = 12
@@ -16,6 +20,12 @@ const MIN_LENGTH_CELLS = 7
 const MIN_ALIGNMENT = Math.cos((2 * 14 * Math.PI) / 180)
 const MIN_SHARE_OF_STRENGTH = 0.08
 const REGIONS_PER_LEVEL = 10
+/** The shares of a patch's cells that its region leaves out at each end. */
+const STRAYS = { across: 0.02, along: 0.04 }
+/** A middle line is bent only if that brings the region's height down to this share. */
+const BENT_HEIGHT_SHARE = 0.8
+/** Where a cell's middle lies, allowing for the map's border of one pixel. */
+const CELL_MIDDLE = 0.6
 
 interface Patch {
   cells: number[]
@@ -51,27 +61,51 @@ function growPatch(map: OrientationMap, seed: number, isTaken: Uint8Array): Patc
 }
 
 /** The middle and size of a spread of values, leaving out a share of strays at each end. */
-function extentOf(values: number[], strays: number): { middle: number; size: number } {
-  const sorted = Float32Array.from(values).sort()
+function extentOf(values: Float64Array, strays: number): { middle: number; size: number } {
+  const sorted = values.toSorted()
   const skipped = Math.floor(sorted.length * strays)
   const low = sorted[skipped]!
   const high = sorted[sorted.length - 1 - skipped]!
   return { middle: (low + high) / 2, size: high - low + 1 }
 }
 
+interface MiddleLine {
+  middle: number
+  size: number
+  slope: number
+  bow: number
+}
+
+/** Short bars on a bottle, or seen from the side, form a strip that a straight line would leave. */
+function middleLineOf(distances: Float64Array, along: Float64Array): MiddleLine {
+  const straight = extentOf(along, STRAYS.along)
+  const curves = [distances, multiply(distances, distances)]
+  const [slope = 0, bow = 0] = solveLeastSquares([...curves, along.map(() => 1)], along)
+  const bent = extentOf(combine([along, ...curves], [1, -slope, -bow]), STRAYS.along)
+  return bent.size < BENT_HEIGHT_SHARE * straight.size
+    ? { ...bent, slope, bow }
+    : { ...straight, slope: 0, bow: 0 }
+}
+
 function enclose({ cells, angle }: Patch, columns: number, cellSize: number): Region {
   const cos = Math.cos(angle)
   const sin = Math.sin(angle)
-  const project = (xShare: number, yShare: number): number[] =>
-    cells.map((cell) => (cell % columns) * xShare + Math.floor(cell / columns) * yShare)
-  const across = extentOf(project(cos, sin), 0.02)
-  const along = extentOf(project(-sin, cos), 0.04)
+  const project = (xShare: number, yShare: number): Float64Array =>
+    new Float64Array(
+      cells.map((cell) => (cell % columns) * xShare + Math.floor(cell / columns) * yShare),
+    )
+  const positions = project(cos, sin)
+  const across = extentOf(positions, STRAYS.across)
+  const distances = positions.map((position) => position - across.middle)
+  const along = middleLineOf(distances, project(-sin, cos))
   return {
-    x: (across.middle * cos - along.middle * sin + 0.6) * cellSize,
-    y: (across.middle * sin + along.middle * cos + 0.6) * cellSize,
+    x: (across.middle * cos - along.middle * sin + CELL_MIDDLE) * cellSize,
+    y: (across.middle * sin + along.middle * cos + CELL_MIDDLE) * cellSize,
     angle,
     length: across.size * cellSize,
     height: along.size * cellSize,
+    slope: along.slope,
+    bow: along.bow / cellSize,
   }
 }
 

@@ -21,6 +21,9 @@ const SECOND_CHANCES = 2
 const PROMISING_MISFIT = 0.17
 /** How many regions are also tried as light bars on a dark ground. */
 const INVERTED_REGIONS = 2
+/** Glare or a curve can cut a region short, and print beside the bars can stretch it. */
+const LENGTH_FACTORS = [1.4, 0.72]
+const RESIZED_REGIONS = 2
 /** Larger images of the pyramid are searched only if the smaller ones' best region is not enough. */
 const GLANCE_PIXELS = 400_000
 const WHITE = 255
@@ -69,4 +72,8 @@ export function* scanPicture(image: GreyImage): Readings {
   const unread = regions.filter((region) => doubtful.has(region))
   for (const region of unread.slice(0, INVERTED_REGIONS)) yield* probe(invertedReaderOf(region))
   for (const region of unread.slice(0, SECOND_CHANCES)) yield* readOtherBands(readerOf(region))
+  for (const region of regions.slice(0, RESIZED_REGIONS)) {
+    for (const factor of LENGTH_FACTORS)
+      yield* probe(readerOf({ ...region, length: region.length * factor }))
+  }
 }

@@ -31,11 +31,15 @@ export function takeScanline(pyramid: GreyImage[], region: Region, band: Band): 
   const rowStep = (Math.min(band.thickness * region.height, region.length / 5) * scale) / BAND_ROWS
   const middle = SCANLINE_SAMPLES / 2
   const outerRow = (BAND_ROWS - 1) / 2
+  const slope = region.slope
+  const bow = region.bow / scale
   let shear = 0
   let fan = 0
 
-  function sample(index: number, along: number): number {
-    const across = (index - middle) * step + along * (shear + fan * (index / middle - 1))
+  function sample(index: number, fromMiddleLine: number): number {
+    const distance = (index - middle) * step
+    const along = fromMiddleLine + distance * (slope + bow * distance)
+    const across = distance + along * (shear + fan * (index / middle - 1))
     return brightnessAt(
       image,
       centreX + across * cos - along * sin,
