@@ -1,4 +1,9 @@
+import { Kysely, Migrator } from 'kysely'
 import { expect, test } from 'vitest'
+import { sqliteFile } from '../src/db/database'
+import { migrationsFor } from '../src/db/migrations'
+import { sqliteDialect } from '../src/db/sqlite-dialect'
+import { scratchFolder } from './support/scratch'
 import { seedSet } from './support/seed'
 import { testApp } from './support/test-app'
 
@@ -76,4 +81,16 @@ test('a set that is renamed or removed is no longer found by its old name', asyn
   expect(await numbers({ q: 'pursuer' })).toEqual([])
   expect(await numbers({ q: 'chaser' })).toEqual(['6848-1'])
   expect(await numbers({ theme: 'Space' })).toEqual(['6848-1'])
+})
+
+test('sets from before changes were noted for search are found', async () => {
+  const dataDir = scratchFolder()
+  const db = new Kysely({ dialect: sqliteDialect(sqliteFile(dataDir)) })
+  const provider = { getMigrations: async () => migrationsFor('sqlite') }
+  await new Migrator({ db, provider }).migrateTo('0009-jobs')
+  await seedSet(db)
+  await db.destroy()
+
+  const { signIn } = await testApp({ DATA_DIR: dataDir, DATABASE_URL: undefined })
+  expect((await (await signIn()).get('/sets?q=time')).body.total).toBe(1)
 })

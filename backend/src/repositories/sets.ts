@@ -81,8 +81,11 @@ export async function listAcceptedPrices(db: Database, setNumber: string): Promi
     .orderBy('condition')
     .orderBy('currency')
     .execute()
-  return rows.map(({ price_minor, ...row }) => ({
-    ...row,
-    price: toAmount(price_minor, row.currency),
+  return rows.map(({ date, condition, currency, price_minor, source }) => ({
+    date,
+    condition,
+    price: toAmount(price_minor, currency),
+    currency,
+    source,
   }))
 }

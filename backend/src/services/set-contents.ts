@@ -64,11 +64,8 @@ export async function countPackedContents(
 export async function readSetContents(db: Database, setNumber: string): Promise<SetContents> {
   const { sets, minifigs } = await countPackedContents(db, setNumber)
   const owners = new Map([...sets, ...minifigs])
-  const lines = await listPartLines(db, [...owners.keys()])
-  const parts = lines.map((line) => ({
-    ...line,
-    quantity: line.quantity * (owners.get(line.ownerId) ?? 0),
-  }))
+  const parts = await listPartLines(db, [...owners.keys()])
+  for (const line of parts) line.quantity *= owners.get(line.ownerId) ?? 0
   return { minifigs, parts }
 }
 

@@ -1,4 +1,4 @@
-import type { SetPart } from '@set-tracker/domain'
+import { inventoryKey, type SetPart } from '@set-tracker/domain'
 import type { Database } from '../db/database'
 import { findSetRow } from '../repositories/sets'
 import { countPieces, readSetContents } from './set-contents'
@@ -17,7 +17,7 @@ export async function listSetParts(db: Database, setNumber: string): Promise<Set
   const parts = new Map<string, SetPart>()
   for (const line of lines) {
     const color = line.color ?? `Colour ${line.colorId}`
-    const key = JSON.stringify([line.partId, color])
+    const key = inventoryKey({ partId: line.partId, color })
     const earlier = parts.get(key)
     parts.set(key, {
       partId: line.partId,

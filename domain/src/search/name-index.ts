@@ -75,9 +75,10 @@ export class NameIndex<Entry extends Searchable> {
   search(text: string, { offset, limit, filter }: SearchOptions<Entry>): SearchResults<Entry> {
     const isShown = ({ entry }: Listing<Entry>): boolean => !filter || filter(entry)
     if (text.trim() === '') {
-      const all = this.listings
-        .filter((listing): listing is Listing<Entry> => listing !== null && isShown(listing))
-        .map((listing) => ({ listing, score: scoreByAge(listing) }))
+      const all: Match<Entry>[] = []
+      for (const listing of this.listings) {
+        if (listing && isShown(listing)) all.push({ listing, score: scoreByAge(listing) })
+      }
       return { entries: takeRanked(all, offset, limit), total: all.length, hiddenByFilter: 0 }
     }
     const matches = this.matchText(text)
