@@ -38,6 +38,17 @@ test('buying is not profit, and past days are neither rewritten nor invented', a
   ])
 })
 
+test('positions stored as an object, as they once were, still split the change', async () => {
+  const { db, moveTo, history } = await collectorOfOneSet()
+  const held = { '10300-1 new': { quantity: 1, price: { minor: 19_000, currency: 'USD' } } }
+  await db
+    .updateTable('snapshot_positions')
+    .set({ positions: JSON.stringify(held) })
+    .execute()
+  moveTo('2026-03-02')
+  expect((await history()).at(-1)).toMatchObject({ totalValue: 200, priceChange: 10 })
+})
+
 test('an emptied collection ends at zero, and a range leaves out older days', async () => {
   const { collector, item, moveTo, history } = await collectorOfOneSet()
   moveTo('2026-04-15')

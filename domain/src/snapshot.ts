@@ -3,7 +3,19 @@ import { isSamplePrice } from './pricing'
 import { type Holding, marketCondition, type Portfolio } from './valuation'
 
 /** What was held of each set in each market condition, and at what price. */
-export type Positions = Record<string, { quantity: number; price: Money | null }>
+export type Positions = Record<string, Position>
+
+export interface Position {
+  quantity: number
+  price: Money | null
+}
+
+/** With no prototype, V8 makes a plain hash table and not a hidden class for every set of keys. */
+export function toPositions(entries: Iterable<[string, Position]> = []): Positions {
+  const positions = Object.create(null) as Positions
+  for (const [key, position] of entries) positions[key] = position
+  return positions
+}
 
 export interface DayTotal {
   currency: string
@@ -35,7 +47,7 @@ export function takeSnapshot(
   { items, totals }: Portfolio<Holding & { setNumber: string }>,
   before: Positions,
 ): DaySnapshot {
-  const positions: Positions = {}
+  const positions = toPositions()
   for (const { item, unitPrice } of items) {
     const key = `${item.setNumber} ${marketCondition(item.condition)}`
     positions[key] = {

@@ -1,9 +1,11 @@
 import {
   type DaySnapshot,
+  type Position,
   type Positions,
   type Snapshot,
   toAmount,
   toAmountOrNull,
+  toPositions,
 } from '@set-tracker/domain'
 import type { Database } from '../db/database'
 import { toFlag } from '../db/tables/flag'
@@ -25,7 +27,8 @@ export async function findPositionsBefore(
     .where('date', '<', date)
     .orderBy('date', 'desc')
     .executeTakeFirst()
-  return row ? (JSON.parse(row.positions) as Positions) : {}
+  const stored = JSON.parse(row?.positions ?? '[]') as [string, Position][] | Positions
+  return Array.isArray(stored) ? toPositions(stored) : stored
 }
 
 async function replaceTotals(
@@ -58,7 +61,7 @@ async function replacePositions(
   db: Database,
   { userId, date, positions, isSample }: TakenSnapshot,
 ): Promise<void> {
-  const held = { positions: JSON.stringify(positions), is_sample: toFlag(isSample) }
+  const held = { positions: JSON.stringify(Object.entries(positions)), is_sample: toFlag(isSample) }
   await db
     .insertInto('snapshot_positions')
     .values({ user_id: userId, date, ...held })

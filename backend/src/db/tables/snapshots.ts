@@ -15,7 +15,7 @@ export interface PortfolioSnapshotRow {
 export interface SnapshotPositionsRow {
   user_id: string
   date: string
-  /** `Positions`, as JSON. */
+  /** The entries of `Positions` as JSON, which parse in half the memory. Older rows hold the object. */
   positions: string
   is_sample: Generated<Flag>
 }
