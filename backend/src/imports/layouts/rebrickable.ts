@@ -10,7 +10,7 @@ import type { FileScope, Layout } from './layout'
 import { type FactsEntry, writeFacts } from './write-facts'
 
 const UNKNOWN_COLOR_ID = -1
-const PLAIN_ROWS_PER_TRANSACTION = 20_000
+const PLAIN_ROWS_PER_TRANSACTION = 10_000
 
 const readName = (row: Row): string => row.singleLine('name') ?? row.missing('name')
 const readNumber = (row: Row, column: string): number => row.integer(column) ?? row.missing(column)
