@@ -52,7 +52,7 @@ test('every screen passes axe, fits a thumb and survives 200% zoom', async ({ pa
   }
 })
 
-test('so do sign-in, the dialogs and the shelf price', async ({ page, server }) => {
+test('so do sign-in, the dialogs, the lists and the shelf price', async ({ page, server }) => {
   test.setTimeout(300_000)
   await page.goto('/')
   await page.getByLabel('E-mail address').fill('demo@example.com')
@@ -75,4 +75,12 @@ test('so do sign-in, the dialogs and the shelf price', async ({ page, server }) 
   await page.goto('/sets/10300-1')
   await page.getByLabel('Shelf price').fill('160')
   await expectAccessible(page, 'the shelf price')
+
+  await page.goto('/explore')
+  for (const list of ['Status', 'Year']) {
+    await page.getByRole('combobox', { name: list }).click()
+    await page.getByRole('dialog', { name: list }).waitFor()
+    await expectAccessible(page, `the ${list} list`)
+    await page.keyboard.press('Escape')
+  }
 })

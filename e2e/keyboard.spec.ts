@@ -82,7 +82,7 @@ test('chips and lists work by keyboard', async ({ page, signIn }) => {
   await page.goto('/explore')
   const status = page.getByRole('combobox', { name: 'Status' })
   await activate(page, status)
-  await activate(page, page.getByLabel('Retired'))
+  await activate(page, page.getByRole('option', { name: 'Retired' }))
   await expect(status).toHaveText('Retired')
   await expect(status).toBeFocused()
 

@@ -1,12 +1,11 @@
-import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactElement, useId, useMemo, useRef, useState } from 'react'
 import { Platform, type Role, StyleSheet, View } from 'react-native'
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown'
-import { colors, radius, size, space } from '@/theme'
+import { colors, radius, space } from '@/theme'
 import type { Choice, ChoiceProps } from './Chips'
 import { inputBox } from './Field'
-import { Row } from './layout'
+import { SelectionContext, SelectOption } from './SelectOption'
 import { Text } from './Text'
 import { Input } from './TextField'
 import { Touchable } from './Touchable'
@@ -24,15 +23,17 @@ interface Props extends ChoiceProps<string> {
   placeholder?: string
 }
 
-function renderOption({ label }: Choice<string>, isChosen?: boolean): ReactElement {
-  return (
-    <Row accessible role="option" aria-selected={isChosen} style={styles.option}>
-      <Text color={isChosen ? 'accent' : 'body'} style={styles.text}>
-        {label}
-      </Text>
-      {isChosen && <Check size={18} color={colors.accent} />}
-    </Row>
-  )
+/** In a browser, the library's modal has no name, and its backdrops are tab stops. */
+function mendDialog(listId: string, label: string): void {
+  if (Platform.OS !== 'web') return
+  const list = document.getElementById(listId)
+  const dialog = list?.closest('[aria-modal]')
+  if (!list || !dialog) return
+  dialog.ariaLabel = label
+  for (const stop of dialog.querySelectorAll<HTMLElement>('[tabindex="0"]')) {
+    if (stop.contains(list)) stop.removeAttribute('tabindex')
+  }
+  dialog.querySelector<HTMLElement>('input, [aria-selected=true]')?.focus()
 }
 
 /** One choice from a list. The library's own parts have no roles, so ours replace them. */
@@ -48,47 +49,61 @@ export function Select({
   const dropdown = useRef<IDropdownRef>(null)
   const listId = useId()
   const [isOpen, setOpen] = useState(false)
-  // The library writes to its items.
-  const items = useMemo(() => choices.map((choice) => ({ ...choice })), [choices])
+  // The library writes to its items, and drops its last search when they change.
+  const items = useMemo(
+    () => (isOpen ? choices.map((choice) => ({ ...choice })) : []),
+    [choices, isOpen],
+  )
   const chosen = choices.find((choice) => choice.value === value)?.label ?? value
   const shown = value === '' ? (placeholder ?? chosen) : chosen
   const isFiltering = placeholder !== undefined && value !== ''
   const hasSearch = choices.length > LONGEST_WITHOUT_SEARCH
 
+  function choose(next: string): void {
+    onChange(next)
+    dropdown.current?.close()
+  }
+
   return (
     <View style={compact && styles.shrinks}>
-      <Dropdown
-        ref={dropdown}
-        mode="modal"
-        dropdownPosition="bottom"
-        data={items}
-        labelField="label"
-        valueField="value"
-        value={value}
-        onChange={(choice: Choice<string>) => onChange(choice.value)}
-        autoScroll={false}
-        search={hasSearch}
-        activeColor={colors.accentTint}
-        backgroundColor={colors.scrim}
-        style={styles.anchor}
-        containerStyle={[styles.list, hasSearch && styles.aboveKeyboard]}
-        flatListProps={{ id: listId, role: LIST_ROLE, accessibilityLabel: `${label} options` }}
-        selectedTextProps={{ style: styles.hidden }}
-        onFocus={() => setOpen(true)}
-        onBlur={() => setOpen(false)}
-        renderRightIcon={() => null}
-        renderItem={renderOption}
-        renderInputSearch={(search) => (
-          <View style={styles.search}>
-            <Input
-              label="Search the list"
-              placeholder="Search"
-              autoCorrect={false}
-              onChangeText={search}
-            />
-          </View>
-        )}
-      />
+      <SelectionContext value={{ value, choose }}>
+        <Dropdown
+          ref={dropdown}
+          mode="modal"
+          dropdownPosition="bottom"
+          data={items}
+          labelField="label"
+          valueField="value"
+          value={value}
+          onChange={(choice: Choice<string>) => choose(choice.value)}
+          autoScroll={false}
+          search={hasSearch}
+          backgroundColor={colors.scrim}
+          style={styles.anchor}
+          containerStyle={[styles.list, hasSearch && styles.aboveKeyboard]}
+          flatListProps={{
+            id: listId,
+            role: LIST_ROLE,
+            accessibilityLabel: `${label} options`,
+            CellRendererComponent: SelectOption,
+            onLayout: () => mendDialog(listId, label),
+          }}
+          selectedTextProps={{ style: styles.hidden }}
+          onFocus={() => setOpen(true)}
+          onBlur={() => setOpen(false)}
+          renderRightIcon={() => null}
+          renderInputSearch={(search) => (
+            <View style={styles.search}>
+              <Input
+                label="Search the list"
+                placeholder="Search"
+                autoCorrect={false}
+                onChangeText={search}
+              />
+            </View>
+          )}
+        />
+      </SelectionContext>
       <Touchable
         role="combobox"
         aria-label={label}
@@ -140,6 +155,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   aboveKeyboard: { maxHeight: '50%', marginTop: 2 * space.xl, marginBottom: 'auto' },
-  option: { minHeight: size.input, paddingHorizontal: space.md, paddingVertical: space.xs },
   search: { padding: space.sm },
 })
