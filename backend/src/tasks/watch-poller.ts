@@ -1,34 +1,27 @@
-import { Cron } from 'croner'
 import { sendAlertMails } from '../services/alert-mail'
 import type { Context } from '../services/context'
 import { fireDueWatches } from '../services/watches'
+import { logFailure } from './log-failure'
+import { repeat } from './repeat'
 
-const EVERY_SECOND = '* * * * * *'
-
-function repeat(
-  context: Context,
-  work: (context: Context) => Promise<void>,
-  failure: string,
-): () => Promise<void> {
-  let running = Promise.resolve()
-  const cron = new Cron(EVERY_SECOND, { protect: true }, () => {
-    running = work(context).catch((error: unknown) => context.log.error(error, failure))
-    return running
-  })
-  return () => {
-    cron.stop()
-    return running
-  }
-}
+const LOOK_EVERY_MS = 1000
 
 /** Fires due watches. The function returned stops it and awaits the last round. */
 export function startWatchPoller(context: Context): () => Promise<void> {
+  const stop = new AbortController()
+  function keepDoing(subject: string, work: (context: Context) => Promise<void>): Promise<void> {
+    const round = (): Promise<void> =>
+      work(context).catch((error: unknown) => logFailure(context, subject, error))
+    return repeat(round, LOOK_EVERY_MS, stop.signal)
+  }
+
   // Two loops, so that a slow mail server delays no watch.
-  const stops = [
-    repeat(context, fireDueWatches, 'Watches could not be checked'),
-    repeat(context, sendAlertMails, 'An alert could not be e-mailed'),
-  ]
+  const running = Promise.all([
+    keepDoing('Checking watches', fireDueWatches),
+    keepDoing('E-mailing an alert', sendAlertMails),
+  ])
   return async () => {
-    await Promise.all(stops.map((stop) => stop()))
+    stop.abort()
+    await running
   }
 }

@@ -19,6 +19,15 @@ export const setNumberSchema = textSchema(64, 'The set number').trim().min(1, 'C
 
 export const cursorSchema = z.string().regex(/^\d{1,7}$/, 'That page does not exist.')
 
+/** A query in which a blank value, as in `?theme=&year=`, means no filter. */
+export function filtersSchema<Filters extends z.ZodObject>(
+  filters: Filters,
+): z.ZodType<z.output<Filters>, z.input<Filters>> {
+  const withoutBlanks = (query: z.input<Filters>): unknown =>
+    Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))
+  return z.preprocess(withoutBlanks, filters)
+}
+
 export function listOf<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item> }> {

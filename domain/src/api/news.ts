@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { cursorSchema, pageOf } from './common'
+import { cursorSchema, filtersSchema, pageOf } from './common'
 import type { Endpoint } from './endpoint'
 
 export const newsTagSchema = z.enum(
@@ -24,10 +24,7 @@ export const newsApi = {
     method: 'GET',
     path: '/news',
     summary: 'A page of articles, newest first',
-    query: z.object({
-      tag: newsTagSchema.or(z.literal('').transform(() => undefined)).optional(),
-      cursor: cursorSchema.optional(),
-    }),
+    query: filtersSchema(z.object({ tag: newsTagSchema, cursor: cursorSchema }).partial()),
     reply: pageOf(newsArticleSchema),
   },
 } as const satisfies Record<string, Endpoint>

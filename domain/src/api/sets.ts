@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { cursorSchema, listOf, pageOf, setNumberSchema, textSchema } from './common'
+import { cursorSchema, filtersSchema, listOf, pageOf, setNumberSchema, textSchema } from './common'
 import type { Endpoint } from './endpoint'
 
 export const setStatusSchema = z.enum(['available', 'retiring_soon', 'retired'])
@@ -111,17 +111,12 @@ const setSearchSchema = z
   .partial()
 export type SetSearch = z.infer<typeof setSearchSchema>
 
-/** `?theme=&year=` means no filter. */
-function withoutBlanks(query: SetSearch): SetSearch {
-  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))
-}
-
 export const setsApi = {
   searchSets: {
     method: 'GET',
     path: '/sets',
     summary: 'Search sets by name or number',
-    query: z.preprocess(withoutBlanks, setSearchSchema),
+    query: filtersSchema(setSearchSchema),
     reply: pageOf(setSummarySchema).extend({ total: z.int(), hiddenByFilters: z.int() }),
   },
   getSetFilters: {

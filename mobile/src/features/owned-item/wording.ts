@@ -2,6 +2,7 @@ import {
   formatDate,
   formatMoney,
   type ItemCondition,
+  itemConditionSchema,
   marketCondition,
   type ValuedItem,
 } from '@set-tracker/domain'
@@ -11,6 +12,11 @@ export const CONDITION_LABELS: Record<ItemCondition, string> = {
   built: 'Built',
   used: 'Used',
 }
+
+export const CONDITION_CHOICES = itemConditionSchema.options.map((value) => ({
+  value,
+  label: CONDITION_LABELS[value],
+}))
 
 /** "2 × $200.00, new price of 4 January" */
 export function describeSum({ item, unitPrice }: ValuedItem, now: Date): string {

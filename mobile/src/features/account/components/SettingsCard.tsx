@@ -1,16 +1,10 @@
-import { CURRENCY_CODES, currencyName, FALLBACK_CURRENCY, type User } from '@set-tracker/domain'
+import { FALLBACK_CURRENCY, type User } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
 import { Platform, StyleSheet, Switch } from 'react-native'
+import { CURRENCY_CHOICES } from '@/components/currency-choices'
 import { Card, Column, ErrorText, Field, Row, Select, Text } from '@/components/ui'
 import { colors, size, space } from '@/theme'
 import { useChangeSettings } from '../hooks/useAccount'
-
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD']
-
-const CURRENCY_CHOICES = [...new Set([...COMMON_CURRENCIES, ...CURRENCY_CODES])].map((code) => ({
-  value: code,
-  label: `${code} · ${currencyName(code)}`,
-}))
 
 // On the web, the thumb of a switch that is on has a colour of its own.
 const WEB_THUMB = Platform.OS === 'web' && { activeThumbColor: colors.heading }

@@ -2,6 +2,7 @@ import {
   type EndpointReply,
   type Minifig,
   minifigsApi,
+  passesFilters,
   setsApi,
   type SetSummary,
 } from '@set-tracker/domain'
@@ -63,18 +64,10 @@ function usePagedSearch<Item>(
   }
 }
 
-function searchDevice(
-  q: string,
-  { theme, year, status }: SetFilters,
-): Results<SetSummary> | undefined {
+function searchDevice(q: string, filters: SetFilters): Results<SetSummary> | undefined {
   const matches = searchCachedSets(q)
   if (matches.length === 0) return undefined
-  const items = matches.filter(
-    (set) =>
-      (theme === undefined || set.theme === theme) &&
-      (year === undefined || set.year === year) &&
-      (status === undefined || set.status === status),
-  )
+  const items = matches.filter((set) => passesFilters(set, filters))
   return {
     items,
     total: items.length,

@@ -1,9 +1,4 @@
-import {
-  itemConditionSchema,
-  localDate,
-  marketCondition,
-  MAX_NOTES_LENGTH,
-} from '@set-tracker/domain'
+import { localDate, marketCondition, MAX_NOTES_LENGTH } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
 import { Controller, useController } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
@@ -18,12 +13,7 @@ import {
   TextField,
 } from '@/components/ui'
 import type { ItemFormControl } from '../item-form'
-import { CONDITION_LABELS } from '../wording'
-
-const CONDITIONS = itemConditionSchema.options.map((value) => ({
-  value,
-  label: CONDITION_LABELS[value],
-}))
+import { CONDITION_CHOICES } from '../wording'
 
 interface Props {
   control: ItemFormControl
@@ -47,7 +37,7 @@ export function ItemFields({ control, currencies, onSubmit }: Props): ReactNode 
               >
                 <Select
                   label="Condition"
-                  choices={CONDITIONS}
+                  choices={CONDITION_CHOICES}
                   value={field.value}
                   onChange={field.onChange}
                 />

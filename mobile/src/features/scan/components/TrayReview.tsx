@@ -1,18 +1,13 @@
-import { formatCount, itemConditionSchema } from '@set-tracker/domain'
+import { formatCount } from '@set-tracker/domain'
 import { type ReactNode, useState } from 'react'
 import { Button, Chips, Column, Dialog, ErrorText, Field } from '@/components/ui'
 import { SetFinder } from '@/features/explore'
-import { CONDITION_LABELS } from '@/features/owned-item'
+import { CONDITION_CHOICES } from '@/features/owned-item'
 import { usePricingContext } from '@/hooks/usePricingContext'
 import { useSaveTray } from '../hooks/useSaveTray'
 import { groupBoxes } from '../tray'
 import { changeTray, identifyBox, useTray } from '../tray-store'
 import { ReviewLine } from './ReviewLine'
-
-const CONDITIONS = itemConditionSchema.options.map((value) => ({
-  value,
-  label: CONDITION_LABELS[value],
-}))
 
 export function TrayReview({ onClose }: { onClose: () => void }): ReactNode {
   const { boxes, condition } = useTray()
@@ -49,7 +44,7 @@ export function TrayReview({ onClose }: { onClose: () => void }): ReactNode {
       <Field label="Condition of every box" hint={`Prices are optional, and in ${currency}.`}>
         <Chips
           label="Condition"
-          choices={CONDITIONS}
+          choices={CONDITION_CHOICES}
           value={condition}
           onChange={(chosen) => changeTray(() => ({ condition: chosen }))}
         />

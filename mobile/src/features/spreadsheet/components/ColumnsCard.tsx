@@ -1,7 +1,5 @@
 import {
   type ColumnNumbers,
-  CURRENCY_CODES,
-  currencyName,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   type ImportField,
@@ -9,6 +7,7 @@ import {
 } from '@set-tracker/domain'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { CURRENCY_CHOICES } from '@/components/currency-choices'
 import { Button, Card, Column, Field, Row, Select, Text } from '@/components/ui'
 import { space } from '@/theme'
 import { correctDraft, type Corrections } from '../draft'
@@ -16,10 +15,6 @@ import { correctDraft, type Corrections } from '../draft'
 /** Shown even where the file lacks them, since people look for them. */
 const MAIN_FIELDS: ImportField[] = ['setNumber', 'quantity', 'condition', 'price', 'date']
 const NO_COLUMN = { value: '0', label: 'Not read' }
-const CURRENCIES = CURRENCY_CODES.map((code) => ({
-  value: code,
-  label: `${code} · ${currencyName(code)}`,
-}))
 
 interface Props {
   preview: ImportPreview
@@ -106,7 +101,7 @@ export function ColumnsCard({ preview, corrections }: Props): ReactNode {
           <Field label="Prices with no currency are in">
             <Select
               label="Currency of prices"
-              choices={CURRENCIES}
+              choices={CURRENCY_CHOICES}
               value={corrections.currency ?? preview.currency}
               onChange={(currency) => correctDraft({ currency })}
             />

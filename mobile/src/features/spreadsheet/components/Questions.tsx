@@ -1,16 +1,12 @@
-import { formatCount, type ImportPreview, itemConditionSchema } from '@set-tracker/domain'
+import { formatCount, type ImportPreview } from '@set-tracker/domain'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Badge, Card, type ChoiceProps, Chips, Column, Row, Text } from '@/components/ui'
-import { CONDITION_LABELS } from '@/features/owned-item'
+import { CONDITION_CHOICES } from '@/features/owned-item'
 import { space } from '@/theme'
 import { correctDraft, type Corrections } from '../draft'
 import { formatImportDate } from './PastImports'
 
-const CONDITIONS = itemConditionSchema.options.map((value) => ({
-  value,
-  label: CONDITION_LABELS[value],
-}))
 const DATE_ORDERS = [
   { value: 'day-first', label: 'Day first' },
   { value: 'month-first', label: 'Month first' },
@@ -100,7 +96,7 @@ export function Questions({ preview, corrections }: Props): ReactNode {
         <Question
           label="Condition"
           text={`${formatCount(linesWithoutCondition, 'line gives', 'lines give')} no condition. What are those sets?`}
-          choices={CONDITIONS}
+          choices={CONDITION_CHOICES}
           value={corrections.condition}
           onChange={(condition) => correctDraft({ condition })}
         />
