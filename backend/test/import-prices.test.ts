@@ -123,11 +123,15 @@ it('imports part-out values, minifigure values and part prices in their own curr
   await run({
     'p.csv': `${HEADER},partOutValue\n10300-1,used,2500.5,jpy,2026-08-01,3000`,
     'figs.csv': 'figId,value,currency\nfig-1,4.995,USD\nfig-2,0,USD',
-    'parts.csv': 'partId;colorId;condition;price;currency\n3001;0;New;0,12;EUR',
+    'parts-2026-08-02.csv': 'partId;colorId;condition;price;currency\n3001;0;New;0,12;EUR',
   })
   expect(await rows('price_quotes')).toMatchObject([
     { currency: 'JPY', price_minor: 2501, part_out_minor: 3000 },
   ])
-  expect(await rows('minifig_values', 'fig_id')).toMatchObject([{ value_minor: 500 }])
-  expect(await rows('part_prices', 'part_id')).toMatchObject([{ price_minor: 12, currency: 'EUR' }])
+  expect(await rows('minifig_values', 'fig_id')).toMatchObject([
+    { value_minor: 500, fetched_at: null },
+  ])
+  expect(await rows('part_prices', 'part_id')).toMatchObject([
+    { price_minor: 12, currency: 'EUR', fetched_at: '2026-08-02T00:00:00.000Z' },
+  ])
 })

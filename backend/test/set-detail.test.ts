@@ -116,10 +116,28 @@ test('part-out is summed once 80% of the pieces have a price, and a feed outrank
   expect((await read()).partOut).toBeNull()
 
   await seedMinifig(db, 'doc', 'Doc Brown', 1200)
-  expect((await read()).partOut).toMatchObject({ value: 13.5, coveragePercent: 80 })
+  expect((await read()).partOut).toMatchObject({
+    value: 13.5,
+    coveragePercent: 80,
+    fetchedAt: null,
+  })
 
   await db.updateTable('price_quotes').set({ part_out_minor: 34120 }).execute()
   expect((await read()).partOut).toMatchObject({ value: 341.2, coveragePercent: null })
+})
+
+test('a summed part-out value is as old as its oldest price', async () => {
+  const { db, read } = await withSet({ newPrice: 200 })
+  await seedContents(db, '10300-1', { parts: { brick: 6, tile: 2 } })
+  const price = { color_id: 4, condition: 'new', currency: 'USD', source: 'Test', price_minor: 25 }
+  await db
+    .insertInto('part_prices')
+    .values([
+      { ...price, part_id: 'brick', fetched_at: '2026-08-01T00:00:00.000Z' },
+      { ...price, part_id: 'tile', fetched_at: '2026-03-01T00:00:00.000Z' },
+    ])
+    .execute()
+  expect((await read()).partOut).toMatchObject({ value: 2, fetchedAt: '2026-03-01T00:00:00.000Z' })
 })
 
 test('a minifigure is found by name, and lists its sets with counts', async () => {

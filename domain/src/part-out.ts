@@ -24,6 +24,12 @@ export interface PricedLot {
   pieces: number
   minor: number
   source: string
+  fetchedAt: string | null
+}
+
+/** A sum is as old as its oldest price, and has no date where one of them has none. */
+function oldestInstant(lots: readonly PricedLot[]): string | null {
+  return lots.map((lot) => lot.fetchedAt ?? '').sort()[0] || null
 }
 
 /** The sum of the lots, when they cover enough of the set to stand for it. */
@@ -38,5 +44,6 @@ export function summedPartOut(
   if (coveragePercent < MIN_COVERAGE_PERCENT) return null
   const minor = lots.reduce((sum, lot) => sum + lot.minor, 0)
   const source = lots.some((lot) => lot.source === SAMPLE_SOURCE) ? SAMPLE_SOURCE : null
-  return { value: toAmount(minor, currency), currency, fetchedAt: null, source, coveragePercent }
+  const fetchedAt = oldestInstant(lots)
+  return { value: toAmount(minor, currency), currency, fetchedAt, source, coveragePercent }
 }

@@ -11,6 +11,14 @@ interface MinifigLot extends Pick<ValuedMinifig, 'values'> {
   pieces: number
 }
 
+function toLot(
+  { source, fetched_at }: Pick<PartPriceRow, 'source' | 'fetched_at'>,
+  pieces: number,
+  minor: number,
+): PricedLot {
+  return { pieces, minor, source, fetchedAt: fetched_at }
+}
+
 /** A minifigure with a value is sold whole; the others are sold as their parts. */
 function priceLots(
   parts: readonly PartLine[],
@@ -21,8 +29,7 @@ function priceLots(
   const soldWhole = new Map<string, PricedLot>()
   for (const { figId, copies, pieces, values } of minifigs) {
     const value = values.find((each) => each.currency === currency)
-    if (value)
-      soldWhole.set(figId, { pieces, minor: value.value_minor * copies, source: value.source })
+    if (value) soldWhole.set(figId, toLot(value, pieces, value.value_minor * copies))
   }
   const prices = new Map(
     partPrices
@@ -32,7 +39,7 @@ function priceLots(
   const soldLoose = parts.flatMap(({ ownerId, colorId, partId, quantity }) => {
     const price = prices.get(`${colorId} ${partId}`)
     if (!price || soldWhole.has(ownerId)) return []
-    return { pieces: quantity, minor: price.price_minor * quantity, source: price.source }
+    return toLot(price, quantity, price.price_minor * quantity)
   })
   return [...soldWhole.values(), ...soldLoose]
 }

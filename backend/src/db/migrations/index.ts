@@ -14,6 +14,7 @@ import { createCollectionImports } from './0012-collection-imports'
 import { trackChanges } from './0013-change-tracking'
 import { addCountTimes } from './0014-count-times'
 import { createSearchChanges } from './0015-search-changes'
+import { addLotDates } from './0016-lot-dates'
 import type { Engine, Migration } from './migration'
 
 // A released migration is never edited or renamed: add the next one.
@@ -33,6 +34,7 @@ const migrations: Record<string, Migration> = {
   '0013-change-tracking': trackChanges,
   '0014-count-times': addCountTimes,
   '0015-search-changes': createSearchChanges,
+  '0016-lot-dates': addLotDates,
 }
 
 export function migrationsFor(engine: Engine): Record<string, KyselyMigration> {

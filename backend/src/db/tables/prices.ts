@@ -32,6 +32,8 @@ export interface MinifigValueRow {
   currency: string
   value_minor: number
   source: string
+  /** Null where the file gave no date. */
+  fetched_at: string | null
 }
 
 export interface PartPriceRow {
@@ -41,6 +43,8 @@ export interface PartPriceRow {
   currency: string
   price_minor: number
   source: string
+  /** Null where the file gave no date. */
+  fetched_at: string | null
 }
 
 export interface PricesTables {

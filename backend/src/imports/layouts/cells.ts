@@ -52,11 +52,17 @@ export function readPrice(row: Row, column: Column, currency: string): number | 
   return minor !== null && minor > 0 ? minor : null
 }
 
-export function readPriceInstant(row: Row, file: FileScope): string {
+/** Null where neither the row nor the file gives a date. */
+export function readPriceInstant(row: Row, file: FileScope): string | null {
   const instant = row.date('date')?.instant ?? file.pricedAt
-  if (instant === null) throw new RowError(UNDATED_PRICES)
   // A price from the future would outrank every true one until its day came.
-  if (isFuture(instant, file.now)) throw row.wrong('date', 'is in the future')
+  if (instant !== null && isFuture(instant, file.now)) throw row.wrong('date', 'is in the future')
+  return instant
+}
+
+export function requirePriceInstant(row: Row, file: FileScope): string {
+  const instant = readPriceInstant(row, file)
+  if (instant === null) throw new RowError(UNDATED_PRICES)
   return instant
 }
 

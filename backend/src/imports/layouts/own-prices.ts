@@ -3,12 +3,23 @@ import type { MinifigValueRow, PartPriceRow } from '../../db/tables/prices'
 import { upsertRows } from '../../repositories/upsert'
 import { type ObservedPrice, recordPrices } from '../record-prices'
 import type { Row } from '../table/row'
-import { readCurrency, readId, readKnownSet, readPrice, readPriceInstant } from './cells'
-import type { Layout } from './layout'
+import {
+  readCurrency,
+  readId,
+  readKnownSet,
+  readPrice,
+  readPriceInstant,
+  requirePriceInstant,
+} from './cells'
+import type { FileScope, Layout } from './layout'
 import { readColorId } from './rebrickable'
 
 function readCondition(row: Row): MarketCondition {
   return row.choice('condition', marketConditionSchema.options) ?? row.missing('condition')
+}
+
+function readCredit(row: Row, file: FileScope): Pick<PartPriceRow, 'source' | 'fetched_at'> {
+  return { source: file.source, fetched_at: readPriceInstant(row, file) }
 }
 
 export const pricesLayout: Layout<ObservedPrice> = {
@@ -23,7 +34,7 @@ export const pricesLayout: Layout<ObservedPrice> = {
       condition: readCondition(row),
       priceMinor: readPrice(row, 'price', currency) ?? 0,
       partOutMinor: readPrice(row, 'partOutValue', currency),
-      fetchedAt: readPriceInstant(row, file),
+      fetchedAt: requirePriceInstant(row, file),
       source: file.source,
       setNumber: readKnownSet(row, file),
     }
@@ -35,10 +46,11 @@ export const minifigValuesLayout: Layout<MinifigValueRow> = {
   label: 'minifigure values',
   matches: (header) => header.hasAll('figId', 'value', 'currency'),
   amountColumns: ['value'],
-  read(row, { source }) {
+  dateColumns: ['date'],
+  read(row, file) {
     const key = { fig_id: readId(row, 'figId').toLowerCase(), currency: readCurrency(row) }
     const value_minor = readPrice(row, 'value', key.currency)
-    return value_minor === null ? null : { ...key, value_minor, source }
+    return value_minor === null ? null : { ...key, value_minor, ...readCredit(row, file) }
   },
   write: (transaction, values) => upsertRows(transaction, 'minifig_values', values),
 }
@@ -47,7 +59,8 @@ export const partPricesLayout: Layout<PartPriceRow> = {
   label: 'part prices',
   matches: (header) => header.hasAll('partId', 'colorId', 'condition', 'price', 'currency'),
   amountColumns: ['price'],
-  read(row, { source }) {
+  dateColumns: ['date'],
+  read(row, file) {
     const key = {
       part_id: readId(row, 'partId'),
       color_id: readColorId(row, 'colorId'),
@@ -55,7 +68,7 @@ export const partPricesLayout: Layout<PartPriceRow> = {
       currency: readCurrency(row),
     }
     const price_minor = readPrice(row, 'price', key.currency)
-    return price_minor === null ? null : { ...key, price_minor, source }
+    return price_minor === null ? null : { ...key, price_minor, ...readCredit(row, file) }
   },
   write: (transaction, prices) => upsertRows(transaction, 'part_prices', prices),
 }

@@ -39,13 +39,12 @@ function marketFigure(unit: UnitPrice | null, now: Date): Figure {
 function partOutFigure(partOut: PartOut | null, now: Date): Figure {
   if (!partOut) return { price: null, note: 'Not available' }
   const { value, currency, fetchedAt, source, coveragePercent } = partOut
-  const price = toMoney(value, currency)
-  if (fetchedAt === null) return { price, source, note: `${coveragePercent}% of pieces` }
+  const age = fetchedAt === null ? 'undated' : formatAge(fetchedAt, now)
   return {
-    price,
+    price: toMoney(value, currency),
     source,
-    note: formatAge(fetchedAt, now),
-    mark: isStale(fetchedAt, now) ? 'Stale' : undefined,
+    note: coveragePercent === null ? age : `${age}\n${coveragePercent}% of pieces`,
+    mark: fetchedAt !== null && isStale(fetchedAt, now) ? 'Stale' : undefined,
   }
 }
 
