@@ -20,9 +20,9 @@ const LARGE_SIDE = 4096
 /** After this many scanlines of a large photo's small copy, the full size is the better bet. */
 const SMALL_COPY_SCANLINES = 21
 /** The search ends by itself. This only keeps a slow or busy server's answer within a second. */
-const TIME_LIMIT_MS = 800
+const TIME_LIMIT_MS = 750
 /** Loading and searching the full size cannot be interrupted, so it must begin this early. */
-const LARGE_COPY_MS = 350
+const LARGE_COPY_MS = 300
 /** Read whatever the clock says, so that a busy server still answers an easy picture. */
 const ASSURED_SCANLINES = 7
 

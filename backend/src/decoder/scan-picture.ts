@@ -3,7 +3,7 @@ import { type GreyImage, pyramidOf } from './grey-image'
 import { type Candidate, findCandidates, rankRegions } from './rank-regions'
 import { readScanline } from './read-scanline'
 import { type Band, takeScanline } from './scanline'
-import { isCredible, type Reading } from './weigh-readings'
+import { isCredible, isDecisive, type Reading } from './weigh-readings'
 
 const MAX_REGIONS = 7
 /** Thick bands average out noise. Thin ones slip between glare, creases and print. */
@@ -44,6 +44,11 @@ function* probe(read: BandReader): Readings<boolean> {
   return true
 }
 
+/** A band that is read twice repeats its flaws, so the second reading must not confirm the first. */
+function* decisiveOnly(readings: Iterable<Reading | null>): Readings {
+  for (const reading of readings) yield reading && isDecisive(reading) ? reading : null
+}
+
 /** Reads one scanline at a time, likeliest first, so that the caller can stop at any point. */
 export function* scanPicture(image: GreyImage): Readings {
   const pyramid = pyramidOf(image)
@@ -74,6 +79,6 @@ export function* scanPicture(image: GreyImage): Readings {
   for (const region of unread.slice(0, SECOND_CHANCES)) yield* readOtherBands(readerOf(region))
   for (const region of regions.slice(0, RESIZED_REGIONS)) {
     for (const factor of LENGTH_FACTORS)
-      yield* probe(readerOf({ ...region, length: region.length * factor }))
+      yield* decisiveOnly(probe(readerOf({ ...region, length: region.length * factor })))
   }
 }
