@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib'
 import { describe, expect, it } from 'vitest'
 import { advanceStatuses, statusOn } from '../src/imports/status'
-import { readRevision } from '../src/repositories/revisions'
+import { readCatalogueRevision } from '../src/repositories/revisions'
 import { loadSample } from '../src/sample/load-sample'
 import { folderOf, testImporter } from './support/import-files'
 import { scratchEnvironment } from './support/scratch'
@@ -227,7 +227,7 @@ describe('faults', () => {
     const { db, run, rows } = await testImporter()
     expect((await run({ 'bad.csv': content })).files[0].refusal).not.toBeNull()
     expect(await rows('sets')).toEqual([])
-    expect(await readRevision(db, 'sets')).toBe(0)
+    expect(await readCatalogueRevision(db)).toBe(0)
   })
 
   it('leaves out a bad barcode and keeps its row', async () => {

@@ -1,6 +1,7 @@
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { listSnapshots } from '../src/repositories/snapshots'
 import { recordAllSnapshots } from '../src/services/snapshots'
+import { keepSnapshotsCurrent } from '../src/tasks/snapshot-keeper'
 import { seedQuote, seedSet } from './support/seed'
 import { testApp } from './support/test-app'
 
@@ -38,7 +39,7 @@ test('buying is not profit, and past days are neither rewritten nor invented', a
   ])
 })
 
-test('positions stored as an object, as they once were, still split the change', async () => {
+test('positions in the first stored format, an object, split the change', async () => {
   const { db, moveTo, history } = await collectorOfOneSet()
   const held = { '10300-1 new': { quantity: 1, price: { minor: 19_000, currency: 'USD' } } }
   await db
@@ -63,12 +64,18 @@ async function runningServer() {
   const server = await testApp()
   server.context.now = () => new Date('2026-03-01T12:00:00Z')
   await seedSet(server.db, { newPrice: 200 })
-  await server.app.listen({ host: '127.0.0.1', port: 0 })
+  const stop = new AbortController()
+  const keeping = keepSnapshotsCurrent(server.context, stop.signal)
+  const switchOff = () => {
+    stop.abort()
+    return keeping
+  }
+  onTestFinished(switchOff)
   const collector = await server.signIn()
   const box = { setNumber: '10300-1', condition: 'sealed', quantity: 1 }
   const item = (await collector.post('/owned-items', box)).body
   const stored = () => listSnapshots(server.db, collector.user.id, '')
-  return { ...server, collector, item, stored }
+  return { ...server, collector, item, stored, switchOff }
 }
 
 test('the first add starts the history, though nobody looks at it', async () => {
@@ -80,11 +87,11 @@ test('the first add starts the history, though nobody looks at it', async () => 
 })
 
 test("a server switched off at noon has stored the day's last edit and price", async () => {
-  const { app, db, collector, item, stored } = await runningServer()
+  const { db, collector, item, stored, switchOff } = await runningServer()
   await collector.put(`/owned-items/${item.id}`, { quantity: 2 })
   await collector.get('/portfolio/history')
   await seedQuote(db, { price: 210 })
-  await app.close()
+  await switchOff()
   expect(await stored()).toMatchObject([{ date: '2026-03-01', totalValue: 420 }])
 })
 

@@ -22,7 +22,9 @@ export async function serve(): Promise<void> {
   const stopJobs = startJobsThread(context, sources)
   const stopWatchPoller = startWatchPoller(context)
   const shutDown = async (): Promise<void> => {
-    await Promise.all([app.close(), stopJobs(), stopWatchPoller()])
+    // Requests first, so that the last snapshots include their edits.
+    await app.close()
+    await Promise.all([stopJobs(), stopWatchPoller()])
     await context.db.destroy()
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void shutDown())

@@ -35,6 +35,8 @@ class SqliteHandle {
     this.connection.pragma('journal_mode = WAL')
     // In WAL mode, commits are not synced to disk by default.
     this.connection.pragma('synchronous = FULL')
+    // Or each statement that writes several rows, or fires a trigger, journals to a file.
+    this.connection.pragma('temp_store = MEMORY')
   }
 
   prepare(sql: string): Sqlite.Statement {

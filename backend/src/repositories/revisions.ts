@@ -4,22 +4,12 @@ import type { Database } from '../db/database'
 /** `sets` covers facts, barcodes, minifigures and inventories; `prices` covers every figure. */
 export type RevisionSubject = 'sets' | 'prices'
 
-/** Caches compare this number, so that they notice changes made by other processes. */
-export async function readRevision(db: Database, subject: RevisionSubject): Promise<number> {
-  const row = await db
-    .selectFrom('revisions')
-    .select('revision')
-    .where('subject', '=', subject)
-    .executeTakeFirst()
-  return row?.revision ?? 0
-}
-
 // Plain SQL, because every look-up runs it and building a query costs more than running this one.
 const SUM_OF_REVISIONS = CompiledQuery.raw(
   `select sum(revision) as revision from revisions where subject in ('sets', 'prices')`,
 )
 
-/** Moves whenever either subject's revision does. */
+/** Caches compare this number, which moves with either subject, whichever process wrote. */
 export async function readCatalogueRevision(db: Database): Promise<number> {
   const { rows } = await db.executeQuery<{ revision: number | null }>(SUM_OF_REVISIONS)
   return rows[0]?.revision ?? 0

@@ -18,9 +18,9 @@ import {
   sumItemVersions,
   toOwnedItem,
 } from '../repositories/owned-items'
+import { readCatalogueRevision } from '../repositories/revisions'
 import { findSetSummaries } from '../repositories/set-summaries'
 import type { Context } from './context'
-import { readCatalogueVersion } from './priced-sets'
 
 /** Of replies. With the items behind them, they take about four times as much memory. */
 const MAX_BYTES_KEPT = 24 * 2 ** 20
@@ -44,7 +44,7 @@ interface ListedItem {
 }
 
 interface KeptCollection {
-  catalogueVersion: string
+  catalogueRevision: number
   ownVersion: string
   items: Map<string, ListedItem>
   reply: CollectionReply
@@ -116,10 +116,10 @@ export function collectionReader({ db, now }: Context): (user: User) => Promise<
   })
   return async ({ id: userId, currency }) => {
     // Versions are read first: a write that lands in between then costs one more rebuild.
-    const catalogueVersion = await readCatalogueVersion(db)
+    const catalogueRevision = await readCatalogueRevision(db)
     const ownVersion = `${currency} ${await sumItemVersions(db, userId)}`
     const last = collections.get(userId)
-    const kept = last?.catalogueVersion === catalogueVersion ? last : undefined
+    const kept = last?.catalogueRevision === catalogueRevision ? last : undefined
     if (kept?.ownVersion === ownVersion) return kept.reply
 
     const items = await listItems(db, userId, kept?.items)
@@ -129,7 +129,7 @@ export function collectionReader({ db, now }: Context): (user: User) => Promise<
       { currency, now: now() },
     )
     const reply = writeReply(listed, totals.map(toTotal))
-    collections.set(userId, { catalogueVersion, ownVersion, items, reply })
+    collections.set(userId, { catalogueRevision, ownVersion, items, reply })
     return reply
   }
 }

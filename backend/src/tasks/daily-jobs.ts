@@ -27,7 +27,6 @@ export function dailyJobs({ files, news }: Sources): DailyJob[] {
     { name: 'old-news', run: dropOldNews },
     { name: 'old-openings', run: forgetOldOpenings },
     { name: 'statuses', run: ({ db, now }) => advanceStatuses(db, utcDate(now())) },
-    { name: 'opening-snapshots', run: recordAllSnapshots },
-    { name: 'closing-snapshots', dueFrom: '23:50', run: recordAllSnapshots },
+    { name: 'snapshots', run: recordAllSnapshots },
   ]
 }

@@ -14,7 +14,7 @@ export interface JobsData {
 }
 
 /**
- * Runs the daily jobs and the price sources in a thread of their own, and starts it again if it
+ * Runs the daily jobs, price sources and snapshots in a thread of their own, and starts it again if it
  * dies. The function returned stops it.
  */
 export function startJobsThread(

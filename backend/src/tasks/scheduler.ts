@@ -13,8 +13,6 @@ const LONGEST_RETRY_MINUTES = 256
 
 export interface DailyJob {
   name: string
-  /** The UTC time ("23:50") from which it is due. By default, the start of the day. */
-  dueFrom?: string
   run: (context: Context) => Promise<unknown>
 }
 
@@ -63,7 +61,6 @@ export async function runIfDue(context: Context, job: DailyJob, stop: AbortSigna
   const { db, now } = context
   const subject = `The daily job "${job.name}"`
   const slot = { job: job.name, slot: utcDate(now()) }
-  if (now() < new Date(`${slot.slot}T${job.dueFrom ?? '00:00'}Z`)) return
   try {
     const lease = await leaseSlot(db, slot, now(), fromNow(context, LEASE_MS))
     if (!lease) return

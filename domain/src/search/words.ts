@@ -17,8 +17,8 @@ export interface Term {
   isRequired: boolean
 }
 
-/** Lower case, with no accents. */
-function fold(text: string): string {
+/** Lower case, with no accents or apostrophes. */
+export function foldText(text: string): string {
   return text
     .replaceAll('™', '')
     .normalize('NFKD')
@@ -32,13 +32,13 @@ function splitAtPunctuation(chunk: string): string[] {
 
 /** Letters and digits only, so that "x wing" and "X-wing" are equal. */
 export function runTogether(text: string): string {
-  return fold(text).replace(NOT_IN_WORDS, '')
+  return foldText(text).replace(NOT_IN_WORDS, '')
 }
 
 /** The words that a name is found by: "X-wing" gives "x", "wing" and "xwing". */
 export function wordsOf(name: string): string[] {
   const words = new Set<string>()
-  for (const chunk of fold(name).split(/\s+/)) {
+  for (const chunk of foldText(name).split(/\s+/)) {
     const parts = splitAtPunctuation(chunk)
     for (const part of parts) words.add(part)
     if (parts.length > 1) words.add(parts.join(''))
@@ -48,7 +48,7 @@ export function wordsOf(name: string): string[] {
 
 /** `unjoin` may take apart a word that was typed with no space in it. */
 export function termsOf(text: string, unjoin: (word: string) => string[]): Term[] {
-  const words = fold(text)
+  const words = foldText(text)
     .split(/\s+/)
     .map(normaliseSetNumber)
     .flatMap((chunk) => (NUMBERED.test(chunk) ? chunk : splitAtPunctuation(chunk).flatMap(unjoin)))

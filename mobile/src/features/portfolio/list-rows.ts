@@ -1,4 +1,10 @@
-import { type ItemGroup, priceCaveat, type PriceCaveat, type ValuedItem } from '@set-tracker/domain'
+import {
+  foldText,
+  type ItemGroup,
+  priceCaveat,
+  type PriceCaveat,
+  type ValuedItem,
+} from '@set-tracker/domain'
 import type { CollectionItem } from '@/hooks/useOwnedItems'
 
 export type PortfolioItem = ValuedItem<CollectionItem>
@@ -6,18 +12,13 @@ export type PortfolioItem = ValuedItem<CollectionItem>
 export type PortfolioRow =
   { kind: 'group'; group: ItemGroup<CollectionItem> } | { kind: 'item'; valued: PortfolioItem }
 
-const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-
 /** Folding thousands of names would hold up every keystroke, so each is folded once. */
 const searchTexts = new WeakMap<CollectionItem, string>()
 
 function searchTextOf(item: CollectionItem): string {
   const { set, notes } = item
-  const text = searchTexts.get(item) ?? fold([set.name, set.setNumber, set.theme, notes].join(' '))
+  const text =
+    searchTexts.get(item) ?? foldText([set.name, set.setNumber, set.theme, notes].join(' '))
   searchTexts.set(item, text)
   return text
 }
@@ -28,7 +29,7 @@ export function filterItems(
   search: string,
   caveat: PriceCaveat | null,
 ): PortfolioItem[] {
-  const words = fold(search).split(/\s+/).filter(Boolean)
+  const words = foldText(search).split(/\s+/).filter(Boolean)
   return items.filter((valued) => {
     if (caveat && priceCaveat(valued) !== caveat) return false
     return words.every((word) => searchTextOf(valued.item).includes(word))
