@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer'
 import type { Settings } from './settings'
 
 export interface Mailer {
@@ -8,7 +7,9 @@ export interface Mailer {
 // Shorter than the app's time-out, so that the user hears of a mail server that hangs.
 const SMTP_TIMEOUT_MS = 8000
 
-export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
+export async function createMailer(mail: NonNullable<Settings['mail']>): Promise<Mailer> {
+  // Loaded on use, which keeps it out of every command's start-up.
+  const { createTransport } = await import('nodemailer')
   const transport = createTransport({
     url: mail.smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,

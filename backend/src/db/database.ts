@@ -4,7 +4,6 @@ import { Kysely } from 'kysely'
 import { OperatorError, reasonOf } from '../core/errors'
 import type { Settings } from '../core/settings'
 import { migrate } from './migrate'
-import { postgresDialect } from './postgres-dialect'
 import { sqliteDialect } from './sqlite-dialect'
 import type { Tables } from './tables'
 
@@ -19,9 +18,13 @@ export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'tracker.db')
 }
 
-function connect({ dataDir, databaseUrl }: DatabaseSettings, silenceMs: number): Database {
+async function connect(
+  { dataDir, databaseUrl }: DatabaseSettings,
+  silenceMs: number,
+): Promise<Database> {
+  // PostgreSQL's driver is slow to load, and most servers never need it.
   const dialect = databaseUrl
-    ? postgresDialect(databaseUrl, silenceMs)
+    ? (await import('./postgres-dialect')).postgresDialect(databaseUrl, silenceMs)
     : sqliteDialect(sqliteFile(dataDir))
   return new Kysely<Tables>({ dialect })
 }
@@ -32,9 +35,9 @@ export async function openDatabase(settings: DatabaseSettings): Promise<Database
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 })
     // A migration, or the wait for another server's, may take any time.
-    const patient = connect(settings, 0)
+    const patient = await connect(settings, 0)
     await migrate(patient, databaseUrl ? 'postgres' : 'sqlite').finally(() => patient.destroy())
-    return connect(settings, POSTGRES_SILENCE_MS)
+    return await connect(settings, POSTGRES_SILENCE_MS)
   } catch (error) {
     if (error instanceof OperatorError) throw error
     // DATABASE_URL may hold a password, so it is named and not shown.

@@ -17,6 +17,8 @@ import { LRUCache } from 'lru-cache'
 const WRITE_LOCK_PATIENCE_MS = 15_000
 const WRITE_LOCK_POLL_MS = 2
 const CACHED_STATEMENTS = 300
+/** 16 MB. At the default, a quarter of that, an import copies the same pages over and over. */
+const PAGES_PER_CHECKPOINT = 4000
 
 // A plain number is bound as a float, and a text column would store 10179 as "10179.0".
 function bindable(parameters: readonly unknown[]): unknown[] {
@@ -37,6 +39,7 @@ class SqliteHandle {
     this.connection.pragma('synchronous = FULL')
     // Or each statement that writes several rows, or fires a trigger, journals to a file.
     this.connection.pragma('temp_store = MEMORY')
+    this.connection.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`)
   }
 
   prepare(sql: string): Sqlite.Statement {

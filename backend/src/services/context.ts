@@ -19,7 +19,7 @@ export async function openContext(settings: Settings): Promise<Context> {
     settings,
     db: await openDatabase(settings),
     log: createLog(settings.logLevel),
-    mailer: settings.mail && createMailer(settings.mail),
+    mailer: settings.mail && (await createMailer(settings.mail)),
     now: () => new Date(),
   }
 }

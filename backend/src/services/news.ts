@@ -14,7 +14,6 @@ import {
   type NewArticle,
 } from '../repositories/news'
 import { downloadFeed } from '../sources/download-feed'
-import { parseEntries } from '../sources/feed-entries'
 import { toArticle } from '../sources/news-articles'
 import type { NewsFeed } from '../sources/sources-file'
 import type { Context } from './context'
@@ -46,6 +45,8 @@ export async function listNews(
 
 /** The feed's articles that are young enough to keep. */
 export async function fetchArticles(context: Context, feed: NewsFeed): Promise<NewArticle[]> {
+  // The parser is slow to load, and neither a request nor a server with no feed needs it.
+  const { parseEntries } = await import('../sources/feed-entries')
   const entries = parseEntries(await downloadFeed(feed))
   const now = context.now()
   return entries

@@ -1,0 +1,5 @@
+export interface ImportFlags {
+  asOf?: string
+  verbose?: boolean
+  force?: boolean
+}
