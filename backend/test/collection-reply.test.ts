@@ -1,6 +1,8 @@
 import { gunzipSync } from 'node:zlib'
+import { ownedItemsApi } from '@set-tracker/domain'
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
+import { createApiClient } from '../../mobile/src/services/api-client'
 import { listOwnedItems } from '../src/repositories/owned-items'
 import { seedQuote, seedSet } from './support/seed'
 import { testApp } from './support/test-app'
@@ -24,6 +26,18 @@ test('an unchanged collection is a 304, also after prices for other sets', async
   expect((await read(unchanged)).status).toBe(304)
   await me.post('/owned-items', BOX)
   expect((await read(unchanged)).status).toBe(200)
+})
+
+test('the app reuses an unchanged collection, which no HTTP cache may keep', async () => {
+  const { app, me, read } = await collectorOf({})
+  const url = await app.listen({ host: '127.0.0.1', port: 0 })
+  const callApi = createApiClient(`${url}/api`, () => me.token)
+  const list = () => callApi(ownedItemsApi.listOwnedItems, {})
+  const first = await list()
+  expect(await list()).toBe(first)
+  await me.post('/owned-items', BOX)
+  expect((await list()).items).toHaveLength(2)
+  expect((await read()).headers['cache-control']).toBe('no-store')
 })
 
 test.each([

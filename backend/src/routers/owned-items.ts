@@ -8,7 +8,7 @@ export const ownedItemsRouter: Router = (api, context) => {
   const readCollection = collectionReader(context)
   route(api, ownedItemsApi.listOwnedItems, async ({ user, request, reply }) => {
     const { json, etag, gzipped } = await readCollection(user)
-    reply.headers({ etag, 'cache-control': 'private, no-cache', vary: 'accept-encoding' })
+    reply.headers({ etag, vary: 'accept-encoding' })
     if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send()
     reply.type('application/json; charset=utf-8')
     if (!negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return reply.send(json)

@@ -45,10 +45,9 @@ export const spreadsheetRouter: Router = (api, context) => {
   route(api, spreadsheetApi.undoImport, ({ user, params }) => undoImport(context, user, params.id))
   route(api, spreadsheetApi.exportCollection, async ({ user, reply }) => {
     const csv = await exportCollection(context, user)
-    reply.type('text/csv; charset=utf-8').headers({
-      'content-disposition': `attachment; filename="${exportFileName(utcDate(context.now()))}"`,
-      'cache-control': 'private, no-store',
-    })
+    const name = exportFileName(utcDate(context.now()))
+    reply.type('text/csv; charset=utf-8')
+    reply.header('content-disposition', `attachment; filename="${name}"`)
     return csv
   })
 }
