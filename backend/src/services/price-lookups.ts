@@ -60,7 +60,7 @@ async function recordAnswer(
   now: Date,
 ): Promise<void> {
   const stock = inStock === null ? null : inStock ? 1 : 0
-  // Only a change, because writing facts makes every server rebuild its search index.
+  // Only a change, because writing facts empties every server's caches.
   if (stock !== null && stock !== (await readSourcedStock(transaction, setNumber))) {
     await recordFacts(transaction, 'own', [{ setNumber, facts: { inStock: stock } }], now)
   }
