@@ -20,6 +20,8 @@ const MIN_SIDE = 2
 const FORMATS = ['jpeg', 'png', 'webp']
 const THREADS = availableParallelism() > 2 ? 2 : 1
 const IDLE_THREAD_MS = 10 * 60_000
+/** Pixels are freed only when the young heap is collected, so a small one keeps memory low. */
+const YOUNG_HEAP_MB = 3
 
 /** A picture that has been announced, but not yet read from the network. */
 export interface Upload {
@@ -117,6 +119,7 @@ export class BarcodeDecoder {
       minThreads: 1,
       maxThreads: THREADS,
       idleTimeout: IDLE_THREAD_MS,
+      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
     }))
     // A large buffer has its memory to itself, and can be handed over without a copy.
     const transferList = bytes.length > SMALL_UPLOAD_BYTES ? [bytes.buffer as ArrayBuffer] : []
