@@ -16,7 +16,7 @@ test('all found but three lists those three, also after reopening', async ({
   await button('Save').click()
   await page.getByRole('region', { name: 'Totals' }).waitFor()
   await db.updateTable('owned_items').set({ condition: 'used' }).execute()
-  await page.reload()
+  await page.goto('/')
   await page.getByRole('button', { name: 'Time Machine' }).click()
   await button('Check inventory').click()
 

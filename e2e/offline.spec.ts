@@ -43,6 +43,7 @@ test('edits made offline outlive a restart, and reach the server when it is back
   await button(page, 'Delete').click()
   await expect(totals).toContainText('$1,200.00')
 
+  await page.waitForURL('/')
   await page.reload()
   await expect(page.getByText('Offline', { exact: true })).toBeVisible()
   await expect(page.getByText('3 changes to send')).toBeVisible()

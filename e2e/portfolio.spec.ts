@@ -16,6 +16,7 @@ async function add(page, { setNumber, quantity, price }) {
   await page.getByLabel('Price each').fill(price)
   await button(page, 'Save').click()
   await totals(page).waitFor()
+  await page.waitForURL('/')
 }
 
 test.beforeEach(async ({ db, signIn }) => {
@@ -130,6 +131,7 @@ test('deleting an item lowers the total', async ({ page }) => {
   await button(page, 'Delete item').click()
   await button(page, 'Delete').click()
   await expect(totals(page)).toContainText('$10.00')
+  await page.waitForURL('/')
   await page.reload()
   await expect(row(page, 'Fire Truck')).toBeVisible()
   await expect(row(page, 'Time Machine')).toHaveCount(0)
