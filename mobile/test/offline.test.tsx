@@ -160,6 +160,16 @@ test('a queue in the first format is still sent', async () => {
   expect(body.parts[0].editAgeMs / DAY_MS).toBeCloseTo(1)
 })
 
+test('a collection cached in the first format still shows', async () => {
+  const state = { data: [backend.own()], dataUpdatedAt: Date.now(), status: 'success' }
+  const queries = [{ queryKey: ['owned-items'], queryHash: '["owned-items"]', state }]
+  const saved = { version: 1, userId: backend.user.id, mutations: [], queries }
+  await AsyncStorage.setItem('cache:owned-items', JSON.stringify(saved))
+  backend.failure = 'network'
+  await openApp()
+  expect(await screen.findByText(backend.sets[0].name)).toBeTruthy()
+})
+
 test('clearing the device leaves nothing of the account', async () => {
   backend.own()
   await openApp()

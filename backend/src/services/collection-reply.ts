@@ -91,15 +91,17 @@ function toTotal({ currency, value, cost, gain, gainPercent }: CurrencyTotal): T
 }
 
 function writeReply(items: readonly ListedItem[], totals: readonly Total[]): CollectionReply {
-  const json = Buffer.concat([
+  const content = Buffer.concat([
     Buffer.from('{"items":['),
     ...items.map(({ json }, index) => (index === 0 ? json.subarray(1) : json)),
-    Buffer.from(`],"totals":${JSON.stringify(totals)}}`),
+    Buffer.from(`],"totals":${JSON.stringify(totals)}`),
   ])
+  const etag = `W/"${createHash('sha256').update(content).digest('base64url')}"`
+  const json = Buffer.concat([content, Buffer.from(`,"etag":${JSON.stringify(etag)}}`)])
   let gzipped: Promise<Buffer> | undefined
   return {
     json,
-    etag: `W/"${createHash('sha256').update(json).digest('base64url')}"`,
+    etag,
     gzipped: () => (gzipped ??= promisify(gzip)(json, GZIP_OPTIONS)),
   }
 }

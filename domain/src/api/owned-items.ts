@@ -69,7 +69,10 @@ export const ownedItemsApi = {
     method: 'GET',
     path: '/owned-items',
     summary: 'Every owned item, and the totals per currency',
-    reply: listOf(ownedItemSchema).extend({ totals: z.array(totalSchema) }),
+    reply: listOf(ownedItemSchema).extend({
+      totals: z.array(totalSchema),
+      etag: z.string().describe('Send it as If-None-Match to get a 304 while nothing has changed.'),
+    }),
   },
   createOwnedItem: {
     method: 'POST',

@@ -2,6 +2,7 @@ import { ownedItemsApi } from '@set-tracker/domain'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { callApi } from '@/services/api'
+import { type CachedCollection, cachedCollection } from '@/services/collection-cache'
 import { applyEdits, type CollectionItem } from '@/services/edits'
 import { ownedItemsKey } from '@/services/saved-queries'
 import { useSessionStore } from '@/stores/session'
@@ -19,16 +20,17 @@ interface OwnedItemsQuery {
 /** The collection, with unsent edits applied. */
 export function useOwnedItems(): OwnedItemsQuery {
   const {
-    data: items,
+    data: collection,
     error,
     isRefetching,
     refetch,
-  } = useQuery({
+  } = useQuery<CachedCollection>({
     queryKey: ownedItemsKey,
-    queryFn: async () => (await callApi(ownedItemsApi.listOwnedItems, {})).items,
+    queryFn: () => callApi(ownedItemsApi.listOwnedItems, {}, { known: cachedCollection() }),
     gcTime: Infinity,
     meta: { persist: true },
   })
+  const items = collection?.items
   const edits = useSyncStore((sync) => sync.edits)
   const userId = useSessionStore((session) => session.user?.id ?? '')
   const data = useMemo(() => {

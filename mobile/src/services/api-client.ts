@@ -13,6 +13,8 @@ export interface CallOptions {
   /** The body of an endpoint that takes an upload. */
   upload?: RequestInit['body']
   timeoutMs?: number
+  /** An earlier reply, which comes back as it is when the server says that nothing has changed. */
+  known?: { etag?: string }
 }
 
 export type CallApi = <E extends Endpoint>(
@@ -25,14 +27,6 @@ interface RequestParts {
   params?: Record<string, string>
   query?: Record<string, string | number | boolean | undefined>
   body?: unknown
-}
-
-/** The last reply that came with an ETag. The server keeps its replies out of HTTP caches. */
-interface TaggedReply {
-  address: string
-  token: string | null
-  etag: string
-  reply: unknown
 }
 
 function addressOf({ path }: Endpoint, { params = {}, query = {} }: RequestParts): string {
@@ -64,32 +58,26 @@ async function readReply(endpoint: Endpoint, response: Response): Promise<unknow
 
 /** A typed client for the endpoints in `domain/`. It knows nothing of React or the device. */
 export function createApiClient(baseUrl: string, currentToken: () => string | null): CallApi {
-  let tagged: TaggedReply | null = null
-  return async (endpoint, input, { upload, timeoutMs = TIMEOUT_MS } = {}) => {
+  return async (endpoint, input, { upload, timeoutMs = TIMEOUT_MS, known } = {}) => {
     const parts = input as RequestParts
     const token = currentToken()
-    const address = baseUrl + addressOf(endpoint, parts)
-    if (tagged?.token !== token) tagged = null
-    const known = endpoint.method === 'GET' && tagged?.address === address ? tagged : null
     const headers: Record<string, string> = {}
     if (token) headers.authorization = `Bearer ${token}`
-    if (known) headers['if-none-match'] = known.etag
+    if (known?.etag) headers['if-none-match'] = known.etag
     if (endpoint.body) headers['content-type'] = 'application/json'
     if (endpoint.upload === 'text/csv') headers['content-type'] = endpoint.upload
 
     const timeout = new AbortController()
     const timer = setTimeout(() => timeout.abort(), timeoutMs)
     try {
-      const response = await fetch(address, {
+      const response = await fetch(baseUrl + addressOf(endpoint, parts), {
         method: endpoint.method,
         headers,
         body: upload ?? JSON.stringify(parts.body),
         signal: timeout.signal,
       })
       const isUnchanged = known && response.status === NOT_MODIFIED
-      const reply = isUnchanged ? known.reply : await readReply(endpoint, response)
-      const etag = response.headers.get('etag')
-      if (etag) tagged = { address, token, etag, reply }
+      const reply = isUnchanged ? known : await readReply(endpoint, response)
       return reply as EndpointReply<typeof endpoint>
     } catch (error) {
       // A reply that is not ours came from a proxy or a portal, so the server was not reached.

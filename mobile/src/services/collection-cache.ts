@@ -9,8 +9,18 @@ export function foundPartsKey(itemId: string): readonly string[] {
   return ['found-parts', itemId]
 }
 
+export interface CachedCollection {
+  items: OwnedItem[]
+  /** Absent once the device has changed the items, since they are then no reply of the server's. */
+  etag?: string
+}
+
+export function cachedCollection(): CachedCollection | undefined {
+  return queryClient.getQueryData<CachedCollection>(ownedItemsKey)
+}
+
 export function cachedItems(): OwnedItem[] | undefined {
-  return queryClient.getQueryData<OwnedItem[]>(ownedItemsKey)
+  return cachedCollection()?.items
 }
 
 function withItem(items: OwnedItem[], saved: OwnedItem): OwnedItem[] {
@@ -48,7 +58,7 @@ export async function recordReceipt(edit: Edit, receipt: Receipt): Promise<void>
       receipt.kind === 'saved'
         ? withItem(items, receipt.item)
         : items.filter(({ id }) => id !== itemId)
-    queryClient.setQueryData(queryKey, changed)
+    queryClient.setQueryData<CachedCollection>(queryKey, { items: changed })
     await saveQueries(queryKey)
   }
   refreshSoon()

@@ -2,9 +2,9 @@ import { dehydrate, type DehydratedState, hydrate, type QueryKey } from '@tansta
 import { useSessionStore } from '@/stores/session'
 import { deviceStorage, keysStartingWith } from './device-storage'
 import { queryClient } from './query-client'
-import { CACHE_KEY_PREFIX } from './storage-keys'
+import { CACHE_KEY_PREFIX, COLLECTION_CACHE_KEY } from './storage-keys'
 
-const FORMAT_VERSION = 1
+const FORMAT_VERSION = 2
 const SAVE_DELAY_MS = 300
 const MAX_QUERIES_SAVED = 500
 
@@ -53,10 +53,19 @@ export async function saveQueries(queryKey: QueryKey): Promise<void> {
   await deviceStorage.setItem(storageKey, serialise(storageKey, user.id)).catch(() => undefined)
 }
 
+/** Version 1 holds the collection as a bare list. */
+function upgrade(storageKey: string, saved: SavedQueries): SavedQueries {
+  if (saved.version !== 1) return saved
+  if (storageKey === COLLECTION_CACHE_KEY) {
+    for (const { state } of saved.queries) state.data = { items: state.data }
+  }
+  return { ...saved, version: 2 }
+}
+
 async function restore(storageKey: string, userId: string): Promise<void> {
   const text = await deviceStorage.getItem(storageKey)
   if (text === null) return
-  const saved = JSON.parse(text) as SavedQueries
+  const saved = upgrade(storageKey, JSON.parse(text) as SavedQueries)
   if (saved.version !== FORMAT_VERSION || saved.userId !== userId)
     return deviceStorage.removeItem(storageKey)
   hydrate(queryClient, saved, { defaultOptions: { queries: { gcTime: Infinity } } })

@@ -37,7 +37,11 @@ export default function ownedItemRoutes(backend) {
   }
 
   // The app works out its own totals, so that they include queued edits.
-  backend.serve(ownedItemsApi.listOwnedItems, () => ({ items: backend.ownedItems, totals: [] }))
+  backend.serve(ownedItemsApi.listOwnedItems, () => ({
+    items: backend.ownedItems,
+    totals: [],
+    etag: '',
+  }))
   backend.serve(
     ownedItemsApi.createOwnedItem,
     ({ body }) => backend.ownedItems.find(({ id }) => id === body.id) ?? backend.own(body),
