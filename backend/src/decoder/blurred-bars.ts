@@ -1,3 +1,5 @@
+import { zeros } from './zeros'
+
 /** How printing and the lens change the bars. Both figures are in modules. */
 export interface Optics {
   /** The standard deviation of a Gaussian blur. */
@@ -21,7 +23,7 @@ export function barPainter(
   const reach = REACH_MODULES * samplesPerModule
   // What a blurred edge adds to a sharp one.
   const softening = (shift: number): Float64Array => {
-    const values = new Float64Array(2 * reach)
+    const values = zeros(2 * reach)
     for (let index = 0; index < values.length; index++) {
       const distance = (index - reach + 0.5) / samplesPerModule
       values[index] = edgeProfile((distance + shift) / blur) - (distance > 0 ? 1 : 0)
@@ -32,7 +34,7 @@ export function barPainter(
   const outOfBar = softening(-spread)
 
   return (modules) => {
-    const darkness = new Float64Array(modules.length * samplesPerModule)
+    const darkness = zeros(modules.length * samplesPerModule)
     let wasDark = false
     for (let module = 0; module <= modules.length; module++) {
       const isDark = modules[module] === '1'

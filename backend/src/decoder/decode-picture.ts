@@ -12,13 +12,13 @@ export interface DecodeJob {
 export type DecodeOutcome =
   { kind: 'read'; ean13: string } | { kind: 'other-kind' | 'nothing' | 'damaged' }
 
-/** A third of a 12-megapixel photo's width, at which sharp shrinks a JPEG while loading it. */
-const SMALL_SIDE = 1344
+/** A quarter of a 12-megapixel photo's width, at which sharp shrinks a JPEG while loading it. */
+const SMALL_SIDE = 1008
 /** Up to here, shrinking costs more than it saves. */
 const SHRINK_ABOVE = 2000
 const LARGE_SIDE = 4096
 /** After this many scanlines of a large photo's small copy, the full size is the better bet. */
-const SMALL_COPY_SCANLINES = 21
+const SMALL_COPY_SCANLINES = 7
 /** The search ends by itself. This only keeps a slow or busy server's answer within a second. */
 const TIME_LIMIT_MS = 750
 /** Loading and searching the full size cannot be interrupted, so it must begin this early. */

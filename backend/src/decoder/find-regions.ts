@@ -15,6 +15,7 @@ export interface Region {
   bow: number
 }
 
+const MAX_CELLS = 2 ** 20
 const MIN_CELLS = 12
 const MIN_LENGTH_CELLS = 7
 const MIN_ALIGNMENT = Math.cos((2 * 14 * Math.PI) / 180)
@@ -30,6 +31,7 @@ const CELL_MIDDLE = 0.6
 interface Patch {
   cells: number[]
   angle: number
+  weight: number
 }
 
 function growPatch(map: OrientationMap, seed: number, isTaken: Uint8Array): Patch {
@@ -38,8 +40,10 @@ function growPatch(map: OrientationMap, seed: number, isTaken: Uint8Array): Patc
   let cosines = cosine[seed]!
   let sines = sine[seed]!
   let total = strength[seed]!
+  let weight = 0
   isTaken[seed] = 1
   for (const cell of cells) {
+    weight += Math.sqrt(strength[cell]!)
     const column = cell % columns
     const row = (cell - column) / columns
     const alignment = MIN_ALIGNMENT * Math.sqrt(cosines * cosines + sines * sines)
@@ -57,7 +61,7 @@ function growPatch(map: OrientationMap, seed: number, isTaken: Uint8Array): Patc
       }
     }
   }
-  return { cells, angle: Math.atan2(sines, cosines) / 2 }
+  return { cells, angle: Math.atan2(sines, cosines) / 2, weight }
 }
 
 /** The middle and size of a spread of values, leaving out a share of strays at each end. */
@@ -109,28 +113,33 @@ function enclose({ cells, angle }: Patch, columns: number, cellSize: number): Re
   }
 }
 
+/** The cells that have a direction, strongest first. */
+function seedsOf({ strength }: OrientationMap): Float64Array {
+  // Strength and cell share one number, since a sort with no comparator is several times faster.
+  const keys: number[] = []
+  for (let cell = 0; cell < strength.length; cell++)
+    if (strength[cell]! > 0) keys.push(Math.round(strength[cell]!) * MAX_CELLS + cell)
+  return new Float64Array(keys).sort().reverse()
+}
+
 /** Patches of strong, parallel edges in one of a pyramid's images. */
 export function findRegions(image: GreyImage, level: number): Region[] {
   const map = mapOrientations(image)
-  const { strength } = map
-  const seeds: number[] = []
-  for (let cell = 0; cell < strength.length; cell++) if (strength[cell]! > 0) seeds.push(cell)
-  seeds.sort((left, right) => strength[right]! - strength[left]!)
-
-  const isTaken = new Uint8Array(strength.length)
-  const cellSize = CELL_PIXELS * 2 ** level
-  const found: { region: Region; weight: number }[] = []
-  for (const seed of seeds) {
+  const isTaken = new Uint8Array(map.strength.length)
+  const patches: Patch[] = []
+  for (const key of seedsOf(map)) {
+    const seed = key & (MAX_CELLS - 1)
     if (isTaken[seed]) continue
     const patch = growPatch(map, seed, isTaken)
-    if (patch.cells.length < MIN_CELLS) continue
-    const region = enclose(patch, map.columns, cellSize)
-    if (region.length < MIN_LENGTH_CELLS * cellSize) continue
-    found.push({
-      region,
-      weight: patch.cells.reduce((sum, cell) => sum + Math.sqrt(strength[cell]!), 0),
-    })
+    if (patch.cells.length >= MIN_CELLS) patches.push(patch)
   }
-  found.sort((left, right) => right.weight - left.weight)
-  return found.slice(0, REGIONS_PER_LEVEL).map(({ region }) => region)
+
+  const cellSize = CELL_PIXELS * 2 ** level
+  const regions: Region[] = []
+  for (const patch of patches.sort((left, right) => right.weight - left.weight)) {
+    const region = enclose(patch, map.columns, cellSize)
+    if (region.length >= MIN_LENGTH_CELLS * cellSize) regions.push(region)
+    if (regions.length === REGIONS_PER_LEVEL) break
+  }
+  return regions
 }

@@ -1,3 +1,5 @@
+import { zeros } from './zeros'
+
 /** Keeps the system solvable when a column is empty or repeats another. */
 const DAMPING = 1e-6
 
@@ -19,7 +21,7 @@ export function dot(left: Float64Array, right: Float64Array): number {
 export function solveLeastSquares(columns: Float64Array[], target: Float64Array): number[] {
   const size = columns.length
   const rows = columns.map((column, row) => {
-    const equation = new Float64Array(size + 1)
+    const equation = zeros(size + 1)
     for (let other = row; other < size; other++) equation[other] = dot(column, columns[other]!)
     equation[row] = equation[row]! * (1 + DAMPING) + DAMPING
     equation[size] = dot(column, target)
@@ -45,7 +47,7 @@ export function solveLeastSquares(columns: Float64Array[], target: Float64Array)
 
 /** The weighted sum of the columns. */
 export function combine(columns: Float64Array[], weights: number[]): Float64Array {
-  const sum = new Float64Array(columns[0]!.length)
+  const sum = zeros(columns[0]!.length)
   columns.forEach((column, which) => {
     const weight = weights[which]!
     for (let index = 0; index < sum.length; index++) sum[index]! += weight * column[index]!
@@ -54,7 +56,7 @@ export function combine(columns: Float64Array[], weights: number[]): Float64Arra
 }
 
 export function multiply(left: Float64Array, right: Float64Array): Float64Array {
-  const product = new Float64Array(left.length)
+  const product = zeros(left.length)
   for (let index = 0; index < left.length; index++) product[index] = left[index]! * right[index]!
   return product
 }

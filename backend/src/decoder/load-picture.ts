@@ -8,7 +8,7 @@ sharp.cache(false)
 export async function loadPicture(bytes: Uint8Array, longestSide: number): Promise<GreyImage> {
   // Applying a colour profile is slow, and bars do not need it.
   const { data, info } = await sharp(bytes, { failOn: 'error', ignoreIcc: true })
-    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
     .flatten({ background: 'white' })
     // Green stands in for brightness, and is several times faster to get.
     .extractChannel(1)

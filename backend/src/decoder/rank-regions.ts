@@ -14,9 +14,19 @@ interface Swing {
   end: number
 }
 
+function rangeOf(line: Float64Array): number {
+  let darkest = Infinity
+  let lightest = -Infinity
+  for (let index = 0; index < line.length; index++) {
+    if (line[index]! < darkest) darkest = line[index]!
+    if (line[index]! > lightest) lightest = line[index]!
+  }
+  return lightest - darkest
+}
+
 /** The rises and falls that stand out from the noise. */
 function swingsOf(line: Float64Array): Swing[] {
-  const threshold = Math.max(3, MIN_SWING_SHARE * (Math.max(...line) - Math.min(...line)))
+  const threshold = Math.max(3, MIN_SWING_SHARE * rangeOf(line))
   const swings: Swing[] = []
   let turn = line[0]!
   let extreme = turn

@@ -25,7 +25,7 @@ const INVERTED_REGIONS = 2
 const LENGTH_FACTORS = [1.4, 0.72]
 const RESIZED_REGIONS = 2
 /** Larger images of the pyramid are searched only if the smaller ones' best region is not enough. */
-const GLANCE_PIXELS = 400_000
+const GLANCE_PIXELS = 800_000
 const WHITE = 255
 
 type Readings<Result = void> = Generator<Reading | null, Result>

@@ -1,6 +1,7 @@
 import type { Region } from './find-regions'
 import { brightnessAt, type GreyImage } from './grey-image'
 import { solveLeastSquares } from './least-squares'
+import { zeros } from './zeros'
 
 export const SCANLINE_SAMPLES = 560
 /** A scanline overshoots its region, to take in the quiet zones and any bars that were missed. */
@@ -52,9 +53,9 @@ export function takeScanline(pyramid: GreyImage[], region: Region, band: Band): 
   const count = Math.floor((SCANLINE_SAMPLES - 2 * margin) / SLANT_STRIDE)
   const reach = Math.max(1.5, 2 * step)
   for (let pass = 0; pass < SLANT_PASSES; pass++) {
-    const byShear = new Float64Array(count * 3)
-    const byFan = new Float64Array(count * 3)
-    const drift = new Float64Array(count * 3)
+    const byShear = zeros(count * 3)
+    const byFan = zeros(count * 3)
+    const drift = zeros(count * 3)
     for (let point = 0; point < drift.length; point++) {
       const index = margin + Math.floor((point * SLANT_STRIDE) / 3)
       const along = ((point % 3) - 1) * 2 * rowStep
@@ -67,7 +68,7 @@ export function takeScanline(pyramid: GreyImage[], region: Region, band: Band): 
     fan += change[1]!
   }
 
-  const line = new Float64Array(SCANLINE_SAMPLES)
+  const line = zeros(SCANLINE_SAMPLES)
   for (let index = 0; index < line.length; index++) {
     let sum = 0
     for (let row = -outerRow; row <= outerRow; row++) sum += sample(index, row * rowStep)

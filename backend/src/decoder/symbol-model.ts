@@ -2,6 +2,7 @@ import { barPainter, type Optics } from './blurred-bars'
 import { valueAt } from './grey-image'
 import { combine, multiply, polynomials, solveLeastSquares } from './least-squares'
 import { FIELDS, SYMBOL_MODULES } from './symbology'
+import { zeros } from './zeros'
 
 export const SAMPLES_PER_MODULE = 3
 export const QUIET_MODULES = 3
@@ -31,7 +32,7 @@ export function paintSymbol(modules: string, optics: Optics): Float64Array {
 }
 
 function resample(line: Float64Array, positions: Float64Array): Float64Array {
-  const values = new Float64Array(SAMPLES)
+  const values = zeros(SAMPLES)
   for (let index = 0; index < SAMPLES; index++) values[index] = valueAt(line, positions[index]!)
   return values
 }
@@ -82,7 +83,7 @@ export function refineModel(
   const darkness = paintSymbol(modules, model)
   const effectOf = (optics: Optics): Float64Array =>
     multiply(ink, combine([paintSymbol(modules, optics), darkness], [1 / NUDGE, -1 / NUDGE]))
-  const byShift = new Float64Array(SAMPLES)
+  const byShift = zeros(SAMPLES)
   for (let index = 1; index < SAMPLES - 1; index++) {
     const distance = Math.max(0.1, positions[index + 1]! - positions[index - 1]!)
     byShift[index] = (ink[index]! * (darkness[index - 1]! - darkness[index + 1]!)) / distance

@@ -20,7 +20,7 @@ const MIN_SIDE = 2
 const FORMATS = ['jpeg', 'png', 'webp']
 const THREADS = availableParallelism() > 2 ? 2 : 1
 const IDLE_THREAD_MS = 10 * 60_000
-/** Pixels are freed only when the young heap is collected, so a small one keeps memory low. */
+/** Scanlines are freed only when the young heap is collected, so a small one keeps memory low. */
 const YOUNG_HEAP_MB = 3
 
 /** A picture that has been announced, but not yet read from the network. */
