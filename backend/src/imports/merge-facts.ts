@@ -30,8 +30,9 @@ export type FactsByOrigin = Partial<Record<FactOrigin, SetFacts>>
 /** Known values replace, unknown ones erase nothing, and barcodes add up. */
 export function overlay(base: SetFacts, top?: SetFacts): SetFacts {
   if (!top) return base
-  const merged: Record<string, unknown> = { ...base }
-  for (const [name, value] of Object.entries(top)) if (value !== null) merged[name] = value
+  const merged: Record<string, unknown> = {}
+  for (const facts of [base, top] as Record<string, unknown>[])
+    for (const name in facts) if (facts[name] !== null) merged[name] = facts[name]
   if (base.barcodes && top.barcodes)
     merged.barcodes = [...new Set([...base.barcodes, ...top.barcodes])]
   if (base.retailPrices) merged.retailPrices = { ...base.retailPrices, ...top.retailPrices }

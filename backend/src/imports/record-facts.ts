@@ -61,18 +61,15 @@ export async function recordFacts(
       factRows.push({ set_number, origin, facts: JSON.stringify(byOrigin[origin]) })
     }
     const theme = rootTheme(themes, byOrigin.rebrickable?.themeId)
-    byOrigin.rebrickable = {
-      ...byOrigin.rebrickable,
-      theme,
-      minifigCount: inputs.minifigCounts.get(set_number) ?? null,
-    }
+    const minifigCount = inputs.minifigCounts.get(set_number) ?? null
+    byOrigin.rebrickable = overlay(byOrigin.rebrickable ?? {}, { theme, minifigCount })
 
     const stored = storedSets.get(set_number)
     const merged = mergeOrigins(byOrigin)
     const served = servedSet(set_number, merged, theme, stored, today)
     if (!served) continue
     listed.add(set_number)
-    if (differs(stored, served)) sets.push({ ...served, updated_at })
+    if (differs(stored, served)) sets.push({ updated_at, ...served })
     for (const ean13 of merged.barcodes ?? []) barcodes.push({ ean13, set_number })
     for (const [currency, price_minor] of Object.entries(merged.retailPrices ?? {})) {
       retailPrices.push({ set_number, currency, price_minor })

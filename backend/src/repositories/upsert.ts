@@ -64,7 +64,7 @@ function* inStatements<Row>(rows: readonly Row[], size = ROWS_PER_STATEMENT): Ge
   if (whole < rows.length) yield* inStatements(rows.slice(whole), size / 2)
 }
 
-export function keyOf(table: CatalogueTable, row: object): string {
+function keyOf(table: CatalogueTable, row: object): string {
   let key = ''
   for (const name of KEYS[table]) key += `${(row as AnyRow)[name] as string | number}\n`
   return key

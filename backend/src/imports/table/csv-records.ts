@@ -52,7 +52,8 @@ export class RecordSplitter {
 
   push(chunk: string): CsvRecord[] {
     const text = mend(this.unfinished + chunk, this.delimiter)
-    const parser = new Papa.Parser({ delimiter: this.delimiter, newline: '\n' })
+    // On V8 the "fast mode", which splits each line, is the slower one.
+    const parser = new Papa.Parser({ delimiter: this.delimiter, newline: '\n', fastMode: false })
     const { data, errors, meta } = parser.parse(text, 0, true) as Papa.ParseResult<string[]>
     const misquoted = new Set(errors.map(({ row }) => data[row ?? -1]))
     const hasQuotes = text.includes('"')

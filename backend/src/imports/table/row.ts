@@ -10,13 +10,26 @@ import { type DateOrder, readSpelledDate } from './spelled-date'
 
 const UNKNOWN = new Set(['', '""', '{?}', '-', 'n/a', '#n/a', 'null', 'nan'])
 const LONGEST_UNKNOWN = 4
-const DIGITS = /^\d{1,9}$/
+const MAX_DIGITS = 9
+const ZERO = '0'.charCodeAt(0)
 const WHOLE_NUMBER = /^(-?\d{1,9}|\d{1,3}(?:[,.'’\s]\d{3}){1,2})(?:[.,]0{1,2})?$/
 const CURRENCY_SIGNS: Record<string, string> = { '€': 'EUR', '£': 'GBP', US$: 'USD' }
 const FLAGS = new Map([
   ...['true', 't', 'yes', 'y', '1'].map((word) => [word, true] as const),
   ...['false', 'f', 'no', 'n', '0'].map((word) => [word, false] as const),
 ])
+
+/** NaN unless the cell is digits alone, as nearly all are. Far quicker than a pattern and `Number`. */
+function valueOfDigits(cell: string): number {
+  if (cell === '' || cell.length > MAX_DIGITS) return NaN
+  let value = 0
+  for (let index = 0; index < cell.length; index++) {
+    const digit = cell.charCodeAt(index) - ZERO
+    if (digit < 0 || digit > 9) return NaN
+    value = value * 10 + digit
+  }
+  return value
+}
 
 /** How a file writes the values that could be read in two ways. */
 export interface Conventions {
@@ -50,9 +63,13 @@ export class Row {
     throw new RowError(`${columnLabel(column)} is blank.`)
   }
 
-  text(column: Column): string | null {
+  private cell(column: Column): string {
     const position = this.header.position(column)
-    const cell = position < 0 ? '' : (this.cells[position]?.trim() ?? '')
+    return position < 0 ? '' : (this.cells[position] ?? '')
+  }
+
+  text(column: Column): string | null {
+    const cell = this.cell(column).trim()
     if (cell.length <= LONGEST_UNKNOWN && UNKNOWN.has(cell.toLowerCase())) return null
     return cell.includes('\u00a0') ? cell.replaceAll('\u00a0', ' ') : cell
   }
@@ -66,11 +83,11 @@ export class Row {
   }
 
   integer(column: Column, least = 0): number | null {
+    const plain = valueOfDigits(this.cell(column))
+    if (plain >= least) return plain
     const text = this.text(column)
     if (text === null) return null
-    const value = Number(
-      DIGITS.test(text) ? text : WHOLE_NUMBER.exec(text)?.[1]?.replace(/[^\d-]/g, ''),
-    )
+    const value = Number(WHOLE_NUMBER.exec(text)?.[1]?.replace(/[^\d-]/g, ''))
     if (!(value >= least)) throw this.wrong(column, `is not a whole number from ${least} up`)
     return value
   }
