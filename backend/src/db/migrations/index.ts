@@ -15,6 +15,7 @@ import { trackChanges } from './0013-change-tracking'
 import { addCountTimes } from './0014-count-times'
 import { createSearchChanges } from './0015-search-changes'
 import { addLotDates } from './0016-lot-dates'
+import { clusterParts } from './0017-clustered-parts'
 import type { Engine, Migration } from './migration'
 
 // A released migration is never edited or renamed: add the next one.
@@ -35,6 +36,7 @@ const migrations: Record<string, Migration> = {
   '0014-count-times': addCountTimes,
   '0015-search-changes': createSearchChanges,
   '0016-lot-dates': addLotDates,
+  '0017-clustered-parts': clusterParts,
 }
 
 export function migrationsFor(engine: Engine): Record<string, KyselyMigration> {
