@@ -1,3 +1,4 @@
+import { collectGarbage } from './collect-garbage'
 import type { GreyImage } from './grey-image'
 import { loadPicture } from './load-picture'
 import { scanPicture } from './scan-picture'
@@ -17,6 +18,7 @@ const SMALL_SIDE = 1008
 /** Up to here, shrinking costs more than it saves. */
 const SHRINK_ABOVE = 2000
 const LARGE_SIDE = 4096
+const HEAVY_FILE_BYTES = 5_000_000
 /** After this many scanlines of a large photo's small copy, the full size is the better bet. */
 const SMALL_COPY_SCANLINES = 7
 /** The search ends by itself. This only keeps a slow or busy server's answer within a second. */
@@ -45,11 +47,13 @@ export async function decodePicture(
     return null
   }
 
+  if (longestSide > LARGE_SIDE || bytes.length > HEAVY_FILE_BYTES) collectGarbage()
   const isLarge = longestSide > SHRINK_ABOVE
   const small = await loadPicture(bytes, isLarge ? SMALL_SIDE : SHRINK_ABOVE).catch(() => null)
   if (!small) return { kind: 'damaged' }
   let ean13 = scan(small, isLarge ? SMALL_COPY_SCANLINES : Infinity)
   if (!ean13 && isLarge && performance.now() < deadline - LARGE_COPY_MS) {
+    collectGarbage()
     const large = await loadPicture(bytes, LARGE_SIDE).catch(() => null)
     ean13 = large && scan(large)
   }

@@ -1,4 +1,4 @@
-const BLOCK_BYTES = 128 * 1024
+const BLOCK_BYTES = 32 * 1024
 
 let block = new ArrayBuffer(0)
 let used = 0
