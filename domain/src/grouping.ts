@@ -1,4 +1,5 @@
 import type { SetSummary } from './api/sets'
+import { groupBy } from './group-by'
 import type { Money } from './money'
 import {
   compareCurrencies,
@@ -52,20 +53,13 @@ function compareGroupKeys(left: string | number, right: string | number): number
 /** Themes A to Z or release years newest first, sorted inside each group, with unknowns last. */
 export function groupItems<Item extends ListedHolding>(
   items: readonly ValuedItem<Item>[],
-  { groupBy, sortBy }: { groupBy: GroupBy; sortBy: SortBy },
+  { groupBy: field, sortBy }: { groupBy: GroupBy; sortBy: SortBy },
   userCurrency: string,
 ): ItemGroup<Item>[] {
-  const groups = new Map<string | number | null, ValuedItem<Item>[]>()
-  for (const valued of items) {
-    const key = valued.item.set[groupBy]
-    const members = groups.get(key)
-    if (members) members.push(valued)
-    else groups.set(key, [valued])
-  }
-  return [...groups]
+  return [...groupBy(items, ({ item }) => item.set[field])]
     .sort(([left], [right]) => unknownLast(left, right, compareGroupKeys))
     .map(([key, members]) => ({
-      title: String(key ?? `Unknown ${groupBy}`),
+      title: String(key ?? `Unknown ${field}`),
       items: sortItems(members, sortBy, userCurrency),
       totals: totalItems(members, userCurrency),
     }))

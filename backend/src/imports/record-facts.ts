@@ -1,10 +1,9 @@
-import { utcDate } from '@set-tracker/domain'
+import { groupBy, utcDate } from '@set-tracker/domain'
 import type { Database } from '../db/database'
 import type { FactOrigin, RetailPriceRow, SetBarcodeRow, SetFactsRow } from '../db/tables/catalogue'
 import { bumpRevision } from '../repositories/revisions'
 import { readMergeInputs, type StoredSet } from '../repositories/set-facts'
 import { upsertRows } from '../repositories/upsert'
-import { groupBy } from './group-by'
 import {
   type FactsByOrigin,
   mergeOrigins,

@@ -1,3 +1,4 @@
+import { groupBy } from '@set-tracker/domain'
 import type { Database } from '../db/database'
 import {
   type InventoryLine,
@@ -5,7 +6,6 @@ import {
   readInventoryLines,
   replaceInventoryLines,
 } from '../repositories/inventory-lines'
-import { groupBy } from './group-by'
 
 function imageOf(line: InventoryLine): string | null {
   return 'image_url' in line ? line.image_url : null

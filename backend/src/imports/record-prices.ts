@@ -1,4 +1,9 @@
-import { type MarketCondition, marketConditionSchema, SAMPLE_SOURCE } from '@set-tracker/domain'
+import {
+  groupBy,
+  type MarketCondition,
+  marketConditionSchema,
+  SAMPLE_SOURCE,
+} from '@set-tracker/domain'
 import { inBatches } from '../db/batches'
 import type { Database } from '../db/database'
 import type { PriceQuoteRow } from '../db/tables/prices'
@@ -10,7 +15,6 @@ import {
 } from '../repositories/price-series'
 import { bumpRevision } from '../repositories/revisions'
 import { upsertRows } from '../repositories/upsert'
-import { groupBy } from './group-by'
 import { findHeld } from './price-rules'
 import { findSurplus } from './thin-history'
 

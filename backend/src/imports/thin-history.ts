@@ -1,6 +1,5 @@
-import { addDays } from '@set-tracker/domain'
+import { addDays, groupBy } from '@set-tracker/domain'
 import { LRUCache } from 'lru-cache'
-import { groupBy } from './group-by'
 import { type DatedPrice, findHeld } from './price-rules'
 
 const monthOf = (date: string): string => date.slice(0, 7)

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import {
   formatCount,
   formatDate,
@@ -15,6 +15,7 @@ import {
   valuePortfolio,
 } from '@set-tracker/domain'
 import { invalidRequest, notFound, RequestError } from '../core/errors'
+import { sha256 } from '../core/sha256'
 import type { Database } from '../db/database'
 import { inTurns } from '../db/in-turns'
 import { findDuplicates } from '../imports/collection/duplicates'
@@ -62,7 +63,7 @@ async function readUpload(
     const sheet = await openSheet(bytes)
     const sets = new SetCatalogue(await listNamedSets(db))
     const file = await readCollectionFile(sheet, sets, options, { ...user, now: now() })
-    const fingerprint = createHash('sha256').update(bytes).digest('hex')
+    const fingerprint = sha256(bytes)
     return { id: options.id ?? randomUUID(), user, file, fingerprint, options }
   } catch (error) {
     throw error instanceof TableError ? invalidRequest(error.message) : error

@@ -42,7 +42,7 @@ async function describeRow(db: Database, row: OwnedItemRow): Promise<OwnedItem> 
   return toOwnedItem(row, await findSetSummaries(db, [row.set_number]))
 }
 
-async function requireSet(db: Database, setNumber: string): Promise<void> {
+async function refuseUnknownSet(db: Database, setNumber: string): Promise<void> {
   const sets = await findSetSummaries(db, [setNumber])
   if (sets.size === 0) throw invalidRequest(`Set ${setNumber} is not in the catalogue.`)
 }
@@ -69,7 +69,7 @@ export function addOwnedItem({ db, now }: Context, user: User, item: NewItem): P
 
     const blanks = { purchasePrice: null, currency: user.currency, purchaseDate: null, notes: '' }
     const columns = toColumns({ ...blanks, ...item }, now())
-    await requireSet(transaction, item.setNumber)
+    await refuseUnknownSet(transaction, item.setNumber)
     await requireRoom(transaction, user)
     const row = {
       id,
@@ -103,7 +103,8 @@ export function changeOwnedItem(
       return standing
     }
 
-    if (columns.set_number !== row.set_number) await requireSet(transaction, columns.set_number)
+    if (columns.set_number !== row.set_number)
+      await refuseUnknownSet(transaction, columns.set_number)
     if (row.deleted_at !== null) await requireRoom(transaction, user)
     const changed = { ...stampRow(row, write), ...columns, deleted_at: null }
     await replaceItemRow(transaction, changed)

@@ -1,5 +1,4 @@
-import { DAY_MS, marketCondition, marketConditionSchema } from '@set-tracker/domain'
-import { groupBy } from '../imports/group-by'
+import { DAY_MS, groupBy, marketCondition, marketConditionSchema } from '@set-tracker/domain'
 import type { Interest, SetQuote } from '../repositories/price-interests'
 import type { Lookup, PastLookup } from '../repositories/price-lookups'
 import { accountShareOf, type AccountShare, type Allowance, startOfDay } from './budget'

@@ -2,7 +2,7 @@ import { type OpenedSetDetail, setsApi } from '@set-tracker/domain'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { callApi } from '@/services/api'
 import { queryClient } from '@/services/query-client'
-import { ownedItemsKey } from '@/services/saved-queries'
+import { ownedItemsKey, portfolioHistoryKey } from '@/services/saved-queries'
 
 const REFRESH_POLL_MS = 2000
 
@@ -19,7 +19,7 @@ async function fetchSet(setNumber: string): Promise<OpenedSetDetail> {
   const before = queryClient.getQueryData<OpenedSetDetail>(setQueryKey(setNumber))
   const set = await callApi(setsApi.getSet, { params: { setNumber } })
   if (before && priceDates(before) !== priceDates(set)) {
-    for (const queryKey of [ownedItemsKey, ['portfolio-history'], ['price-history', setNumber]]) {
+    for (const queryKey of [ownedItemsKey, portfolioHistoryKey, ['price-history', setNumber]]) {
       void queryClient.invalidateQueries({ queryKey })
     }
   }

@@ -2,7 +2,7 @@ import { type FoundPart, inventoryKey, type OwnedItem } from '@set-tracker/domai
 import { toast } from 'sonner-native'
 import type { Edit } from './edits'
 import { queryClient } from './query-client'
-import { ownedItemsKey, saveQueries } from './saved-queries'
+import { ownedItemsKey, portfolioHistoryKey, saveQueries } from './saved-queries'
 import type { Receipt } from './send-edit'
 
 export function foundPartsKey(itemId: string): readonly string[] {
@@ -72,7 +72,7 @@ function refreshSoon(): void {
   cancelRefresh()
   refreshTimer = setTimeout(() => {
     void queryClient.invalidateQueries({ queryKey: ownedItemsKey })
-    void queryClient.invalidateQueries({ queryKey: ['portfolio-history'] })
+    void queryClient.invalidateQueries({ queryKey: portfolioHistoryKey })
   }, REFRESH_DELAY_MS)
 }
 

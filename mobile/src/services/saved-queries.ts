@@ -9,6 +9,7 @@ const SAVE_DELAY_MS = 300
 const MAX_QUERIES_SAVED = 500
 
 export const ownedItemsKey = ['owned-items'] as const
+export const portfolioHistoryKey = ['portfolio-history'] as const
 
 interface SavedQueries extends DehydratedState {
   version: number

@@ -1,6 +1,5 @@
-import type { ImportedItem } from '@set-tracker/domain'
+import { groupBy, type ImportedItem } from '@set-tracker/domain'
 import type { Purchase } from '../../repositories/collection-imports'
-import { groupBy } from '../group-by'
 
 /** With no price, the currency says nothing about a purchase. */
 function keyOf(item: Purchase): string {

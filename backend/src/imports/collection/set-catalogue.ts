@@ -1,5 +1,4 @@
-import { bareSetNumber, type NamedSet, normaliseSetNumber } from '@set-tracker/domain'
-import { groupBy } from '../group-by'
+import { bareSetNumber, groupBy, type NamedSet, normaliseSetNumber } from '@set-tracker/domain'
 import { plainWords } from './plain-words'
 import { unguardSetNumber } from './text-cells'
 

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto'
 import { setStatusSchema } from '@set-tracker/domain'
 import { compile } from 'html-to-text'
+import { sha256 } from '../../core/sha256'
 import type { ReviewRow } from '../../db/tables/catalogue'
 import { upsertRows } from '../../repositories/upsert'
 import type { Row } from '../table/row'
@@ -96,7 +96,7 @@ export const reviewsLayout: Layout<ReviewRow> = {
       set_number: readKnownSet(row, file),
     }
     // An id made from the content keeps a second import from adding the review again.
-    const id = createHash('sha256').update(JSON.stringify(review)).digest('hex').slice(0, 32)
+    const id = sha256(JSON.stringify(review)).slice(0, 32)
     return { id, ...review }
   },
   write: (transaction, reviews) => upsertRows(transaction, 'reviews', reviews),

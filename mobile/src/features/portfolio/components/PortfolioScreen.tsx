@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { Button, EmptyState, IconButton, Loaded, Screen, ScreenScroll } from '@/components/ui'
 import { useOwnedItems } from '@/hooks/useOwnedItems'
 import { queryClient } from '@/services/query-client'
-import { PORTFOLIO_HISTORY_KEY } from '../hooks/usePortfolioHistory'
+import { portfolioHistoryKey } from '@/services/saved-queries'
 import { PortfolioList } from './PortfolioList'
 
 export function PortfolioScreen(): ReactNode {
@@ -16,7 +16,7 @@ export function PortfolioScreen(): ReactNode {
   const refresh = (): Promise<unknown> =>
     Promise.all([
       collection.refetch(),
-      queryClient.invalidateQueries({ queryKey: PORTFOLIO_HISTORY_KEY }),
+      queryClient.invalidateQueries({ queryKey: portfolioHistoryKey }),
     ])
   const actions = (
     <>

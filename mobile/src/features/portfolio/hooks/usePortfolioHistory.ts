@@ -1,12 +1,11 @@
 import { type HistoryRange, portfolioApi, type Snapshot } from '@set-tracker/domain'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { callApi } from '@/services/api'
-
-export const PORTFOLIO_HISTORY_KEY = ['portfolio-history']
+import { portfolioHistoryKey } from '@/services/saved-queries'
 
 export function usePortfolioHistory(range: HistoryRange): UseQueryResult<Snapshot[]> {
   return useQuery({
-    queryKey: [...PORTFOLIO_HISTORY_KEY, range],
+    queryKey: [...portfolioHistoryKey, range],
     queryFn: async () =>
       (await callApi(portfolioApi.getPortfolioHistory, { query: { range } })).items,
     meta: { persist: true },

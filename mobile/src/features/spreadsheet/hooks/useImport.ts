@@ -18,7 +18,7 @@ import {
 import { getDocumentAsync } from 'expo-document-picker'
 import { callApi } from '@/services/api'
 import { queryClient } from '@/services/query-client'
-import { ownedItemsKey } from '@/services/saved-queries'
+import { ownedItemsKey, portfolioHistoryKey } from '@/services/saved-queries'
 import { clearImport, type Draft, startDraft } from '../draft'
 import { readPickedBytes } from '../picked-bytes'
 
@@ -42,7 +42,7 @@ function send({ id, name, content, corrections }: Draft, preview: boolean): Prom
 
 /** Also after a failure, since the change may have been made and its reply lost. */
 function refreshCollection(): void {
-  for (const queryKey of [ownedItemsKey, ['portfolio-history'], PAST_IMPORTS_KEY]) {
+  for (const queryKey of [ownedItemsKey, portfolioHistoryKey, PAST_IMPORTS_KEY]) {
     void queryClient.invalidateQueries({ queryKey })
   }
 }
