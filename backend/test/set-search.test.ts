@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 import { sqliteFile } from '../src/db/database'
 import { migrationsFor } from '../src/db/migrations'
 import { sqliteDialect } from '../src/db/sqlite-dialect'
+import { followCatalogue } from '../src/services/search-indexes'
 import { scratchFolder } from './support/scratch'
 import { seedSet } from './support/seed'
 import { testApp } from './support/test-app'
@@ -71,6 +72,16 @@ test('sets added while the server runs are found, a page at a time', async () =>
   const second = await search({ q: 'castle', cursor: first.nextCursor })
   expect(second.nextCursor).toBeNull()
   expect(new Set([...first.items, ...second.items].map((set) => set.setNumber)).size).toBe(35)
+})
+
+test('a flood of changes is indexed to its end after a single search', async () => {
+  const { db } = await catalogue()
+  const readIndexes = followCatalogue(db)
+  await readIndexes()
+  const figs = Array.from({ length: 900 }, (_, n) => ({ fig_id: `fig-${n}`, name: 'Knight' }))
+  await db.insertInto('minifigs').values(figs).execute()
+  const { minifigs } = await readIndexes()
+  await expect.poll(() => minifigs.search('knight', { offset: 0, limit: 1 }).total).toBe(900)
 })
 
 test('a set that is renamed or removed is no longer found by its old name', async () => {

@@ -28,7 +28,7 @@ function plainTable<Table extends CatalogueTable>(
     label: `Rebrickable's ${table}`,
     matches: (header) => header.hasAll(...columns),
     feedsSets: table === 'themes' || table === 'inventories',
-    // A server's next search waits until it has indexed a transaction's minifigures.
+    // A server's searches wait when a transaction brings more minifigures than it can soon index.
     rowsPerTransaction: table === 'minifigs' ? undefined : PLAIN_ROWS_PER_TRANSACTION,
     read,
     write: (transaction, rows) => upsertRows(transaction, table, rows),
