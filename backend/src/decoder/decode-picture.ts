@@ -13,7 +13,7 @@ export interface DecodeJob {
 export type DecodeOutcome =
   { kind: 'read'; ean13: string } | { kind: 'other-kind' | 'nothing' | 'damaged' }
 
-/** A quarter of a 12-megapixel photo's width, at which sharp shrinks a JPEG while loading it. */
+/** A quarter of a 12-megapixel photo's width. Smaller loads faster, but loses distant codes. */
 const SMALL_SIDE = 1008
 /** Up to here, shrinking costs more than it saves. */
 const SHRINK_ABOVE = 2000
