@@ -61,7 +61,8 @@ export function AlertsList({ header, watches, alerts = [], retiringSets = [] }: 
       keyExtractor={({ key }) => String(key)}
       renderItem={({ item }) => item}
       ListHeaderComponent={header}
-      contentContainerStyle={screenContent}
+      ListHeaderComponentStyle={rows.length === 0 && styles.fill}
+      contentContainerStyle={styles.list}
       maintainVisibleContentPosition={{ disabled: true }}
       scrollEnabled={isScrollEnabled}
     />
@@ -69,6 +70,8 @@ export function AlertsList({ header, watches, alerts = [], retiringSets = [] }: 
 }
 
 const styles = StyleSheet.create({
+  list: { ...screenContent, flexGrow: 1 },
+  fill: { flexGrow: 1 },
   heading: { paddingTop: space.md, paddingBottom: space.xs },
   alert: { paddingVertical: space.sm },
 })

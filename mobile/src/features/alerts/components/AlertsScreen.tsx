@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router'
 import Bell from 'lucide-react-native/icons/bell'
 import { type ReactNode, useCallback } from 'react'
-import { Button, Column, EmptyState, Loaded, Screen } from '@/components/ui'
+import { Button, EmptyState, Loaded, Screen } from '@/components/ui'
 import { useAlerts, useMarkAlertsRead } from '../hooks/useAlerts'
 import { useRetiringSets } from '../hooks/useRetiringSets'
 import { useWatches } from '../hooks/useWatches'
@@ -32,7 +32,7 @@ export function AlertsScreen(): ReactNode {
             alerts={alerts}
             retiringSets={retiringSets}
             header={
-              <Column>
+              <>
                 <PushPrompt />
                 {items.length === 0 && (
                   <EmptyState
@@ -43,7 +43,7 @@ export function AlertsScreen(): ReactNode {
                     <Button label="Find a set" onPress={() => router.navigate('/explore')} />
                   </EmptyState>
                 )}
-              </Column>
+              </>
             }
           />
         )}
