@@ -159,8 +159,9 @@ test('Scan many keeps its tray over a restart, and one Save adds it all', async 
     ])
 })
 
-test('with no signal after a restart, a typed code finds a set on sale', async ({
+test('with no signal after a restart, a typed code finds a set on sale, which can be added', async ({
   page,
+  db,
   signIn,
 }) => {
   await signIn()
@@ -173,4 +174,14 @@ test('with no signal after a restart, a typed code finds a set on sale', async (
   await typeCode(page, FALCON)
   await expect(page).toHaveURL(/sets\/75192-1$/)
   await expect(page.getByText('$850.00').first()).toBeVisible()
+
+  await button(page, 'Add to collection').click()
+  await page.getByLabel('Price each').fill('700')
+  await button(page, 'Save').click()
+  await expect(page.getByLabel('Price each')).toHaveCount(0)
+  await page.unroute('**/api/**')
+  const saved = db.selectFrom('owned_items').select(['set_number', 'purchase_price_minor'])
+  await expect
+    .poll(() => saved.execute(), { timeout: 15_000 })
+    .toEqual([{ set_number: '75192-1', purchase_price_minor: 70_000 }])
 })

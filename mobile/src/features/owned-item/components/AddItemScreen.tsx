@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react'
 import { toast } from 'sonner-native'
 import { Loaded, Screen } from '@/components/ui'
 import { usePricingContext } from '@/hooks/usePricingContext'
-import { useSet } from '@/hooks/useSet'
+import { useShownSet } from '@/hooks/useShownSet'
 import { addItems } from '@/services/collection'
 import { ItemForm } from './ItemForm'
 
@@ -14,7 +14,7 @@ const TITLE = 'Add to collection'
 export function AddItemScreen(): ReactNode {
   const params = useLocalSearchParams<{ setNumber?: string; price?: string; currency?: string }>()
   const settings = usePricingContext()
-  const query = useSet(params.setNumber ?? '')
+  const query = useShownSet(params.setNumber ?? '')
   // One id for the life of the form, so that saving again cannot add the item twice.
   const [id] = useState(randomUUID)
 

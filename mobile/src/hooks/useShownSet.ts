@@ -1,14 +1,16 @@
 import { type PartOut, quotedPartOut, type SetDetail, type SetSummary } from '@set-tracker/domain'
 import { useMemo } from 'react'
-import type { Loadable } from '@/components/ui'
-import { usePricingContext } from '@/hooks/usePricingContext'
-import { useSet } from '@/hooks/useSet'
 import { isUnreachable } from '@/services/api-error'
 import { findCachedSet } from '@/services/offline-catalogue'
+import { usePricingContext } from './usePricingContext'
+import { useSet } from './useSet'
 
-interface ShownSet extends Loadable<SetSummary> {
+interface ShownSet {
+  data: SetSummary | undefined
   detail: SetDetail | undefined
   partOut: PartOut | null
+  error: Error | null
+  refetch: () => unknown
 }
 
 /** The server's detail or, while that is loading or out of reach, what the device knows. */
