@@ -25,7 +25,7 @@ export function daysBetween(earlier: string, later: string): number {
 }
 
 export function isStale(fetchedAt: string, now: Date): boolean {
-  return now.getTime() - Date.parse(fetchedAt) > STALE_AFTER_HOURS * HOUR_MS
+  return dayjs(now).diff(fetchedAt, 'hour', true) > STALE_AFTER_HOURS
 }
 
 /** "4 January", with the year when it is not this one. The day is the same in every time zone. */
