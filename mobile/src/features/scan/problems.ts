@@ -22,7 +22,7 @@ export const PROBLEMS = {
   },
   unreachable: {
     title: 'Cannot connect',
-    advice: 'Check your connection. Typing and search still find the sets saved on this device.',
+    advice: 'With no signal, a typed code or a search finds only the sets saved on this device.',
     steps: ['type', 'search', 'scan'],
   },
   'bad-picture': {
