@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Node.js 20 and Hermes lack. */
+/** `Map.groupBy`, which Node.js 20 lacks. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   keyOf: (item: Item) => Key,
