@@ -44,6 +44,13 @@ test('RSS and Atom become plain articles, newest first', async () => {
   ])
 })
 
+test("a charset in an article's HTML is not taken for the feed's", async () => {
+  const description = '<p>Open again</p><meta charset="windows-1252">'
+  const body = rss([story(1, { title: 'Café corner', description })])
+  const { list } = await readFeeds([{ name: 'One', body }])
+  expect(await list()).toMatchObject([{ title: 'Café corner' }])
+})
+
 test("the tag comes from the feed's setting, then the categories, then the title", async () => {
   const { list, user } = await readFeeds([
     { name: 'Tagged', tag: 'leak', body: rss([story(1, { category: 'Rumours', age: 1 })]) },
