@@ -33,6 +33,13 @@ export function runCommand(args: string[], environment: Environment): Promise<Co
   })
 }
 
+/** What a command that must succeed printed. */
+export async function outputOf(args: string[], environment: Environment): Promise<string> {
+  const { exitCode, stdout, stderr } = await runCommand(args, environment)
+  if (exitCode !== 0) throw new Error(stderr)
+  return stdout
+}
+
 /** Starts the built `set-tracker serve` on a free port, for tests and benchmarks. */
 export async function startServer(environment: Environment): Promise<ServerProcess> {
   const child = spawn(process.execPath, [COMMAND, 'serve'], {
